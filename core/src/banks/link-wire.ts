@@ -1,0 +1,45 @@
+import type { Day } from "../calendar/day";
+import type { AccountType } from "../records/account";
+import type { Direction } from "../records/transaction";
+
+/** `GET /links/institutions`: what the user can choose from. The app words the ids that it knows. */
+export interface InstitutionList {
+  institutions: { id: string; name: string }[];
+}
+
+/** `POST /links/start`, or 400 `institution_not_supported`. */
+export interface LinkStart {
+  linkId: string;
+  needs: "nothing" | "setup_token";
+}
+
+export interface BankAccount {
+  /** The server keeps it the same across relinking, whatever the aggregator does. */
+  externalId: string;
+  name: string;
+  institution: string;
+  mask: string;
+  type: AccountType;
+}
+
+/** `POST /links/complete`, with `linkId` and, where it was asked for, `setupToken`. */
+export interface LinkCompletion {
+  linkId: string;
+  accounts: BankAccount[];
+  /** The names of the accounts that are not in Canadian dollars. */
+  leftOut: string[];
+}
+
+export interface BankRow {
+  /** Unique within its account, and the same across relinking. */
+  externalId: string;
+  date: Day;
+  description: string;
+  amountCents: number;
+  direction: Direction;
+  currency: string;
+}
+
+/** `POST /links/:id/sync`. A bank that cannot be reached is 502 `bank_unreachable`. */
+export type LinkSync =
+  { status: "active"; accounts: { externalId: string; transactions: BankRow[] }[] } | { status: "needs_reauth" };
