@@ -1,0 +1,68 @@
+import type { Books } from "../books/books";
+import type { Direction, Transaction } from "../records/transaction";
+import { foldText } from "../text/fold";
+import { type BuiltInCategoryId, categoriesById } from "./catalogue";
+import { type LastChoice, lastChoiceFor } from "./history";
+import { readingOf } from "./merchant";
+import { payoutVerdict } from "./recognize";
+import { hasOtherLeg } from "./transfers";
+
+/** A transaction, saved or still being typed. */
+export type Subject = Pick<Transaction, "description" | "direction" | "amountCents"> &
+  Partial<Pick<Transaction, "date" | "id" | "accountId">>;
+
+export interface Suggestion extends Omit<LastChoice, "timesRunning"> {
+  readonly reason: "history" | "transfer" | "merchant";
+}
+
+const REFUND_WORDING = /refund|return|reversal|rebate|rembours|retour|correction/;
+
+/** Money in: a payout, a refund from a shop, or a client, of whom the tables know nothing. */
+function incomingVerdict(description: string, isOnCard: boolean) {
+  const { payee, chain, verdict } = readingOf(description);
+  const isRefund = isOnCard || REFUND_WORDING.test(foldText(description));
+  const payout = isRefund ? undefined : payoutVerdict(payee);
+  if (payout) return payout;
+  const goesBothWays = categoriesById(NO_OWN_CATEGORIES).get(verdict ?? "")?.kind !== "expense";
+  // A café that pays its designer is a client, not a refund.
+  return isRefund || chain || payee.processor || goesBothWays ? verdict : undefined;
+}
+
+const NO_OWN_CATEGORIES: Books["categories"] = [];
+
+/** The category that a description points to, with no history. */
+export function suggestCategory(
+  description: string,
+  direction: Direction = "expense",
+  isOnCard = false,
+): BuiltInCategoryId | null {
+  const verdict = direction === "expense" ? readingOf(description).verdict : incomingVerdict(description, isOnCard);
+  return !verdict || verdict === "none" ? null : verdict;
+}
+
+function fromHistory(books: Books, subject: Subject): Suggestion | null {
+  const last = lastChoiceFor(books, subject);
+  if (!last || categoriesById(books.categories).get(last.categoryId ?? "")?.own?.hidden) return null;
+  const { timesRunning, ...choice } = last;
+  return { ...choice, reason: "history" };
+}
+
+/** The user's own history first, then a matching transfer, then the tables. It only ever suggests. */
+export function suggestFor(books: Books, subject: Subject): Suggestion | null {
+  const { description, direction, date, accountId } = subject;
+  if (!description.trim()) return null;
+  const remembered = fromHistory(books, subject);
+  if (remembered) return remembered;
+
+  const fresh = { classification: "business", businessUsePct: 100, taxChoice: null } as const;
+  if (date && accountId && hasOtherLeg(books, { ...subject, date, accountId })) {
+    return { ...fresh, categoryId: "transfer", reason: "transfer" };
+  }
+  const isOnCard = books.accounts.some(({ id, type }) => id === accountId && type === "credit");
+  const categoryId = suggestCategory(description, direction, isOnCard);
+  // A refund goes back where the user put the purchase.
+  const isRefund = direction === "income" && (isOnCard || categoryId === suggestCategory(description));
+  const isShop = isOnCard || readingOf(description).chain;
+  const purchase = isRefund && isShop ? fromHistory(books, { ...subject, direction: "expense" }) : null;
+  return purchase ?? (categoryId && { ...fresh, categoryId, reason: "merchant" });
+}
