@@ -1,0 +1,108 @@
+// Every total is a sum of tallies. They are cached for each month's list, so one edit recomputes one month, and a
+// change to a use record or a trip recomputes only the home and vehicle lines.
+import { type Books, type MonthOfTransactions, monthsTouching } from "../books/books";
+import { cachedBy } from "../books/cached";
+import { type Day, type DayRange, holdsDay } from "../calendar/day";
+import { categoriesById, type Category } from "../categories/catalogue";
+import type { Business } from "../records/business";
+import { type Portion, portionsOf } from "../records/transaction";
+import { lacksTax } from "../sales-tax/registration";
+import { addAmounts, type Amounts, noAmounts } from "./amounts";
+import { figureLine, lineUse } from "./line";
+import { type LineUse, recordShares, type RecordShare } from "./use-share";
+
+type Categories = ReadonlyMap<string, Category>;
+
+/** The business lines of one month that have the same category and use record. */
+export interface Tally {
+  readonly category: Category | undefined;
+  /** Set on every home and vehicle category, even parking, which belongs to a vehicle but takes no share. */
+  readonly use: Pick<LineUse, "kind" | "taxYear" | "record"> | null;
+  readonly amounts: Amounts;
+  lineCount: number;
+  ambiguousCount: number;
+  lacksTaxCount: number;
+}
+
+interface Slice {
+  readonly unsortedCount: number;
+  readonly tallies: (shares: readonly RecordShare[]) => readonly Tally[];
+}
+
+function tallyKeeper(business: Business, shares: readonly RecordShare[]) {
+  const tallies: Tally[] = [];
+  const byCategory = new Map<Category | undefined, Tally[]>();
+
+  function tallyFor(category: Category | undefined, use: LineUse | null): Tally {
+    const siblings = byCategory.get(category) ?? [];
+    for (const tally of siblings) {
+      if (tally.use?.record === use?.record && tally.use?.taxYear === use?.taxYear) return tally;
+    }
+    const tally = { category, use, amounts: noAmounts(), lineCount: 0, ambiguousCount: 0, lacksTaxCount: 0 };
+    byCategory.set(category, [...siblings, tally]);
+    tallies.push(tally);
+    return tally;
+  }
+
+  function count(portion: Portion, date: Day, category: Category | undefined): void {
+    const { use, amounts } = figureLine(business, shares, portion, date, category);
+    const owner = use ?? (category?.group === "vehicle" ? lineUse(business, shares, "vehicle", portion, date) : null);
+    const tally = tallyFor(category, owner);
+    addAmounts(tally.amounts, amounts);
+    tally.lineCount += 1;
+    if (use?.isAmbiguous) tally.ambiguousCount += 1;
+    if (lacksTax(business, portion, date, category)) tally.lacksTaxCount += 1;
+  }
+
+  return { tallies, count };
+}
+
+function sliceOf(business: Business, categories: Categories, rows: MonthOfTransactions): Slice {
+  const fixed = tallyKeeper(business, []);
+  const shared: { portion: Portion; date: Day; category: Category }[] = [];
+  let unsortedCount = 0;
+  for (const transaction of rows) {
+    const { date } = transaction;
+    for (const portion of portionsOf(transaction)) {
+      if (portion.classification === "unsorted") unsortedCount += 1;
+      if (portion.classification !== "business") continue;
+      const category = categories.get(portion.categoryId ?? "");
+      if (category?.group === "home" || category?.group === "vehicle") shared.push({ portion, date, category });
+      else fixed.count(portion, date, category);
+    }
+  }
+  const tallies = cachedBy((shares: readonly RecordShare[]) => {
+    const keeper = tallyKeeper(business, shares);
+    for (const { portion, date, category } of shared) keeper.count(portion, date, category);
+    return [...fixed.tallies, ...keeper.tallies];
+  });
+  return { unsortedCount, tallies };
+}
+
+const sliceCache = cachedBy((_business: Business) =>
+  cachedBy((_categories: Categories) => cachedBy((_rows: MonthOfTransactions) => new Map<string, Slice>())),
+);
+
+function slicesIn(books: Books, range: DayRange): Slice[] {
+  const categories = categoriesById(books.categories);
+  const cacheOf = sliceCache(books.business)(categories);
+  return monthsTouching(books, range).map((rows) => {
+    const isWhole = [rows[0], rows[rows.length - 1]].every((edge) => edge && holdsDay(range, edge.date));
+    const key = isWhole ? "" : range.start + range.end;
+    const known = cacheOf(rows).get(key);
+    if (known) return known;
+    const slice = sliceOf(books.business, categories, isWhole ? rows : rows.filter((row) => holdsDay(range, row.date)));
+    cacheOf(rows).set(key, slice);
+    return slice;
+  });
+}
+
+/** Uncategorized lines included. Read them, never change them: they are shared through the cache. */
+export function talliesIn(books: Books, range: DayRange): Readonly<Tally>[] {
+  const shares = recordShares(books);
+  return slicesIn(books, range).flatMap((slice) => slice.tallies(shares));
+}
+
+export function unsortedCountIn(books: Books, range: DayRange): number {
+  return slicesIn(books, range).reduce((sum, slice) => sum + slice.unsortedCount, 0);
+}

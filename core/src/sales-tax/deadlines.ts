@@ -1,0 +1,47 @@
+import type { Books } from "../books/books";
+import { type Day, daysFrom } from "../calendar/day";
+import { isPastDue } from "./due-dates";
+import { type FilingPeriod, filingPeriods } from "./periods";
+
+export interface Deadline {
+  readonly period: FilingPeriod;
+  readonly kind: "payment" | "return";
+  readonly date: Day;
+  /** Below zero once the date has passed, which on a weekend is not yet late. */
+  readonly daysLeft: number;
+  readonly isLate: boolean;
+}
+
+/** What is to be paid for a period. GST/HST and QST are separate debts, so a refund of one does not reduce the other. */
+export function owedCents({ figures }: FilingPeriod): number {
+  return Math.max(figures.netCents, 0) + Math.max(figures.qst?.netCents ?? 0, 0);
+}
+
+/** What is still to be done for a period, soonest first: a payment if tax is owed and unpaid, and an unfiled return. */
+export function openDeadlines(period: FilingPeriod, today: Day): Deadline[] {
+  const deadline = (kind: Deadline["kind"], date: Day): Deadline => ({
+    period,
+    kind,
+    date,
+    daysLeft: daysFrom(today, date),
+    isLate: isPastDue(date, today),
+  });
+  return [
+    ...(!period.paidAt && owedCents(period) > 0 ? [deadline("payment", period.paymentDueDate)] : []),
+    ...(period.filedAt ? [] : [deadline("return", period.dueDate)]),
+  ];
+}
+
+/** Nothing in the books falls in it, as for the periods from before someone began to use the app. */
+export function isBlankPeriod({ stored, figures, taxPaidCents }: FilingPeriod): boolean {
+  const { salesCents, collectedCents, itcCents, qst } = figures;
+  return !stored && ![salesCents, collectedCents, itcCents, taxPaidCents, qst?.refundCents].some(Boolean);
+}
+
+/** The most pressing deadline of the periods that have ended, leaving out blank ones. */
+export function nextDeadline(books: Books, today: Day): Deadline | null {
+  const deadlines = filingPeriods(books, today)
+    .filter((period) => period.hasEnded && !isBlankPeriod(period))
+    .flatMap((period) => openDeadlines(period, today));
+  return deadlines.reduce<Deadline | null>((first, next) => (first && first.date <= next.date ? first : next), null);
+}
