@@ -1,6 +1,7 @@
-import { MERCHANT_TABLES, PAYERS } from "./data/merchants";
+import { MERCHANT_TABLES } from "./data/merchants";
 import type { NameTable, Verdict } from "./data/table";
 import { DECISIVE_WORDS, TELLTALE_WORDS } from "./data/telltales";
+import { PAYERS } from "./data/work";
 import type { Payee } from "./payee";
 import { entriesOf, type Found, lettersOf, type Phrase, phraseFinder, runOf } from "./phrases";
 
