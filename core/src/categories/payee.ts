@@ -68,7 +68,7 @@ function shopName(text: string): string {
   const words = [...withoutPlace(head.split(/[\s,*]+/).filter(Boolean))];
   const isTrailing = (word: string) => /^[\d\W]*$/.test(word) || trailingWords.has(lettersOf(word));
   while (words.length > 1 && isTrailing(foldText(words.at(-1) ?? "")) && lettersOf(words[0] ?? "")) words.pop();
-  return words.join(" ").replace(/\.(?:com|ca|net|io)\b.*|[\s.,:;/-]+$/i, "");
+  return words.join(" ").replace(/\.(?:com|ca|net|io)(?![a-z]).*|[\s.,:;/-]+$/i, "");
 }
 
 function personName(text: string): string {

@@ -31,6 +31,8 @@ export interface Found<Meaning> {
   readonly meaning: Meaning;
   readonly start: number;
   readonly end: number;
+  /** How many of the phrase's letters were cut off. */
+  readonly missing: number;
 }
 
 const BUCKET_LETTERS = 2;
@@ -46,10 +48,11 @@ function sharedLength(letters: string, start: number, phrase: string): number {
 }
 
 /** Whether the first `length` letters of a phrase, found at `start`, are that phrase and no accident. */
-function isCredible({ wordEnds }: Run, start: number, length: number, phrase: string, cutAt: number): boolean {
+function isCredible({ letters, wordEnds }: Run, start: number, length: number, phrase: string, cutAt: number): boolean {
   const end = start + length;
   if (length < phrase.length) return end === cutAt && length >= MIN_CUT_LETTERS;
   if (wordEnds.includes(end)) return true;
+  if (length > MIN_WORD_LETTERS && letters[end] === "s" && wordEnds.includes(end + 1)) return true;
   // "STARBUCKSTORONTO" holds Starbucks, but "MCDONALD SMITH" does not hold McDonald's.
   return length >= MIN_RUN_ON_LETTERS && !wordEnds.some((at) => at < end && end - at < MIN_WORD_LETTERS);
 }
@@ -74,7 +77,7 @@ export function phraseFinder<Meaning>(listPhrases: () => readonly Phrase<Meaning
 
   return (run: Run, cutAt: number): Found<Meaning>[] => {
     buckets ??= fillBuckets();
-    const found: (Found<Meaning> & { missing: number })[] = [];
+    const found: Found<Meaning>[] = [];
     for (const start of [0, ...run.wordEnds]) {
       for (const { letters, meaning } of buckets.get(run.letters.slice(start, start + BUCKET_LETTERS)) ?? []) {
         const length = sharedLength(run.letters, start, letters);

@@ -1,9 +1,10 @@
+import { foldText } from "../text/fold";
 import { MERCHANT_TABLES } from "./data/merchants";
 import type { NameTable, Verdict } from "./data/table";
-import { DECISIVE_WORDS, TELLTALE_WORDS } from "./data/telltales";
+import { DECISIVE_WORDS, INSIDE_WORDS, TELLTALE_WORDS } from "./data/telltales";
 import { PAYERS } from "./data/work";
 import type { Payee } from "./payee";
-import { entriesOf, type Found, lettersOf, type Phrase, phraseFinder, runOf } from "./phrases";
+import { entriesOf, type Found, lettersOf, type Phrase, phraseFinder, runOf, wordsOf } from "./phrases";
 
 export interface Listed {
   readonly name: string;
@@ -14,6 +15,7 @@ export interface Listed {
 interface Spelling {
   readonly listed: Listed;
   readonly standsAlone: boolean;
+  readonly lastWordLetters: number;
 }
 
 export function spellingsIn(tables: readonly NameTable[]): Phrase<Spelling>[] {
@@ -23,9 +25,9 @@ export function spellingsIn(tables: readonly NameTable[]): Phrase<Spelling>[] {
       entriesOf(list).flatMap((entry) => {
         const written = entry.split("|");
         const listed = { name: (written[0] ?? "").replace("~", ""), verdict, spellings: written.map(lettersOf) };
-        return listed.spellings.map((letters, at) => ({
-          letters,
-          meaning: { listed, standsAlone: written[at]?.[0] === "~" },
+        return written.map((spelling) => ({
+          letters: lettersOf(spelling),
+          meaning: { listed, standsAlone: spelling[0] === "~", lastWordLetters: wordsOf(spelling).at(-1)?.length ?? 0 },
         }));
       }),
     );
@@ -36,10 +38,14 @@ const findPayers = phraseFinder(() => spellingsIn([PAYERS]));
 const findDecisiveWords = phraseFinder(() => spellingsIn([DECISIVE_WORDS]));
 const findTelltaleWords = phraseFinder(() => spellingsIn([TELLTALE_WORDS]));
 
-/** Banks cut text from this many characters on, prefixes included. */
-const SHORTEST_CUT = 11;
+/** A shorter name was not cut by the bank. */
+const SHORTEST_CUT = 13;
+/** Toast serves only restaurants. */
+const RESTAURANT_PROCESSOR = "tst";
 /** A name this long is no accident, even in the middle of other text. */
 const DISTINCT_LETTERS = 8;
+
+const verdictOf = ({ meaning }: Found<Spelling>) => meaning.listed.verdict;
 
 export interface Recognized {
   /** The chain that the payee is, if it is one. */
@@ -55,24 +61,46 @@ function finderFor(payee: Payee) {
   const nameStart = Math.max(run.letters.indexOf(name), 0);
   const nameEnd = nameStart + name.length;
   const cutAt = payee.name.length >= SHORTEST_CUT ? nameEnd : -1;
-  const fits = ({ meaning, start, end }: Found<Spelling>) =>
-    !meaning.standsAlone || (start <= nameStart && end >= nameEnd);
-  return { nameStart, find: (finder: typeof findMerchants) => finder(run, cutAt).filter(fits) };
+
+  function fits({ meaning, start, end, missing }: Found<Spelling>, isChain: boolean): boolean {
+    if (meaning.standsAlone) return missing === 0 && start <= nameStart && end >= nameEnd;
+    if (missing === 0) return true;
+    // "ACME CORPORATION" is not a cut "Corporations Canada", nor "ATM WITHDRAWAL" a cut "withdrawal fee".
+    return isChain ? start <= nameStart : missing < meaning.lastWordLetters;
+  }
+
+  function find(finder: typeof findMerchants): Found<Spelling>[] {
+    const all = finder(run, cutAt).filter((found) => fits(found, finder === findMerchants));
+    const isContested = (cut: Found<Spelling>) =>
+      all.some((other) => other.start === cut.start && other.end === cut.end && verdictOf(other) !== verdictOf(cut));
+    return all.filter((found) => found.missing === 0 || !isContested(found));
+  }
+  return { nameStart, find };
+}
+
+function verdictInsideWords({ name, processor, isETransfer }: Payee): Verdict | undefined {
+  if (processor === RESTAURANT_PROCESSOR) return "meals";
+  const folded = foldText(name);
+  return isETransfer ? undefined : INSIDE_WORDS.find(([pattern]) => pattern.test(folded))?.[1];
 }
 
 /** What the tables make of a payee. */
 export function recognize(payee: Payee): Recognized {
   const { nameStart, find } = finderFor(payee);
-  // People share names with chains, so an e-transfer is judged by telltale words alone.
+  // People share names with chains, so an e-transfer is judged by decisive words alone.
   const chains = payee.isETransfer ? [] : find(findMerchants);
   const leading = chains.find(({ start }) => start <= nameStart);
   const chain = leading ?? chains.find(({ start, end }) => end - start >= DISTINCT_LETTERS);
   const decisive = find(findDecisiveWords).find(({ start, end }) => !chain || start >= chain.end || end > chain.end);
-  const found = decisive ?? chain ?? find(findTelltaleWords)[0];
-  if (!found) return payee.processor === "tst" ? { verdict: "meals" } : {};
-  const { verdict } = found.meaning.listed;
-  const listed = leading?.meaning.listed;
-  return { chain: listed?.verdict === verdict ? listed : undefined, verdict, end: found.end };
+  const telltales = decisive || chain || payee.isETransfer ? [] : find(findTelltaleWords);
+  const found = decisive ?? chain ?? telltales.find((word) => verdictOf(word) === "none") ?? telltales[0];
+  if (!found) return { verdict: verdictInsideWords(payee) };
+  const verdict = verdictOf(found);
+  return {
+    chain: leading && verdictOf(leading) === verdict ? leading.meaning.listed : undefined,
+    verdict,
+    end: found.end,
+  };
 }
 
 /** The category of money that comes in from a platform, a funder or the bank itself. */

@@ -11,7 +11,8 @@ export const CHANNEL = new RegExp(
     (?:online|telephone|mobile) banking payment
     electronic funds transfer(?: (?:preauthorized debit|deposit|pay|credit|debit))?
     (?:eft|direct) (?:withdrawal|deposit|debit|credit)(?: to| from)?
-    misc(?:ellaneous)? payment
+    misc(?:ellaneous)? payment|recurring (?:payment|purchase|charge)|(?:apple|google) pay(?= )|pa[dp](?= )
+    (?:cable|electricite|telephone|telecommunications?|services publics)(?= */)
     (?:internet|online) banking(?! (?:fee|transfer|payment))|branch transaction|automated banking machine
     visa debit|purchase(?! interest)|refund|achat(?: par carte| interac)?|remboursement(?= *[-/])
     paiement (?:de )?facture(?: - acces ?d)?(?: internet| mobile)?|paiement (?:preautorise|internet|direct)(?: a)?
@@ -25,7 +26,7 @@ export const CHANNEL_CODE = /^(?:\[[a-z]{2}\]|[a-z]{2}\d{3} (?=tfr))\s*/;
 
 export const E_TRANSFER = new RegExp(
   `(?:^|[^a-z])(?:${anyOf(String.raw`
-    e-? ?transfers?|e-?tfr|e-?trf|etrnsfr|e-?mail (?:money )?(?:transfer|trfs?|tran)|virement interac|vir(?:ement)?\.? interac
+    e-? ?transfers?|e-?tfr|e-?trf|etrnsfr|e-?mail (?:money )?(?:transfer|trfs?|tran)|vir(?:ement)?\.? (?:interac|envoye|recu)|e tfr|e-?mail tfr
   `)})(?![a-z])`,
 );
 
@@ -33,11 +34,11 @@ export const E_TRANSFER = new RegExp(
 export const E_TRANSFER_WORDS = `
 interac, e, transfer, transfers, etransfer, tfr, etfr, trf, trfs, etrnsfr, email, mail, money, send, sent, receive,
 received, recvd, ad, autodeposit, auto, deposit, withdrawal, request, fulfilled, to, from, in, out, internet, online,
-banking, mobile, debit, credit, memo, free, virement, vir, envoye, recu, de, mb, pc, depot, retrait, ref, epayment, funds`;
+banking, mobile, debit, credit, memo, free, virement, vir, envoye, recu, de, mb, pc, depot, retrait, ref, epayment, epay, funds`;
 
 /** Card processors that put their own mark before the shop's name. */
 export const PROCESSOR =
-  /^(?:(sq|squ|tst|paypal|pp|sp|py|pay|pt|in|ls|zettle|iz|ztl|sumup|clv|cko|fs|wpy|stripe|sqsp|msp|dnh|eb|bam|act|ic|2co|dri|paddle\.net|wl|pmt|nbx|vbs|lsp|mnr|cpi|ssp|spo|snp)\s?[*_]|(sq|sp|ls|tst|paypal)[ -](?=\S))\s*/i;
+  /^(?:(sq|squ|tst|paypal|pp|sp|py|pay|pt|in|ls|zettle|iz|ztl|sumup|clv|cko|fs|wpy|stripe|sqsp|msp|dnh|eb|bam|act|ic|2co|dri|paddle\.net|wl|pmt|nbx|vbs|lsp|mnr|cpi|ssp|spo|snp|tt|ms|at|tm|pos|gp|bt|sf|dd|wf|fsp|hlc)\s?[*_]|(sq|sp|ls|tst|paypal)[ -](?=\S))\s*/i;
 
 /** Company forms and banks' tags after a name. */
 export const TRAILING_WORDS = `

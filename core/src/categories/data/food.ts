@@ -3,7 +3,7 @@ import type { NameTable } from "./table";
 export const FOOD: NameTable = {
   meals: `
 Tim Hortons|tim horton|tims|timhort, Starbucks|sbux, McDonald's|mcdo|mcd|mc donalds|~mcdonald, Subway, A&W|a and w,
-Wendy's, Burger King, KFC|pfk|kentucky fried, Popeyes|popeye, Harvey's, Swiss Chalet, Dairy Queen|dq, Taco Bell,
+Wendy's, Burger King|~bk, KFC|pfk|kentucky fried, Popeyes|popeye, Harvey's, Swiss Chalet, Dairy Queen|dq, Taco Bell,
 TacoTime, Arby's, Five Guys|5 guys, Chipotle, Chick-fil-A, Carl's Jr, Fatburger, Mary Brown's|mary brown, Jollibee,
 Church's Chicken|churchs texas, Nando's, Wingstop, Shake Shack, In-N-Out, Panera, Panda Express, Dunkin', Denny's, IHOP,
 Applebee's, Chili's, Olive Garden, Red Lobster, Red Robin, Outback Steakhouse, Hooters, Cheesecake Factory, Hard Rock Cafe,
@@ -34,7 +34,12 @@ Stacked Pancake, Salisbury House, ~Stella's, Tutti Frutti, Ben & Florentine, All
 Normandin, ~Mikes|toujours mikes, Pacini, La Cage, 3 Brasseurs|3 brewers|les 3 brasseurs, Salvatoré, Poulet Rouge, Dagwoods, Schwartz's,
 Mandy's, Copper Branch, Kupfert & Kim, Chopped Leaf, Mad Radish, ~Cultures, Druxy's, Kettlemans, Freshly Squeezed, IQ Food,
 Ches's, ~Cows, Deluxe French Fries, Chicken Delight, Chicken Chef, Dixie Lee, Lee's Famous, Dave's Hot, Jerk King, Tahini's,
+Pür & Simple, Eggcellent, ~Perkins, Barcelos, Mr. Souvlaki, Fresh Burrito, Z-Teca, Taco Del Mar, Pizza Hotline, Pizza Depot,
+Gino's Pizza, Red Swan, Mamma's Pizza, Double Pizza, Stratos, Rôtisseries Fusée, Shaker Cuisine, ~Archibald, Le Cochon Dingue, Thaïzone, Küto, Les Moulins La Fayette,
+Mamie Clafoutis, Brûlerie St-Denis, Café Morgane, Dunn's Famous, Frite Alors, Notre-Bœuf-de-Grâce, Jack le Coq, Sushi Taxi, Ogari San, Aki Sushi, Spicebros, Ali Baba's, Shelby's, Basil Box, Pumpernickel's,
+Fran's, Banh Mi Boys, Sweet Jesus, Kibo, Hokkaido Santouka, Ajisen, Meet Fresh, OneZo, Tsujiri, Happy Lemon, Molly Tea, Chicha San, Palgong, Dark Horse, Pilot Coffee, Jimmy's Coffee,
+Hula Poke, Nuba, Meat & Bread, Peaceful Rest, Leopold's, Hudsons Pub, Nitza's, Remedy Cafe, Peters' Drive-In, Snappy Tomato,
 Uber Eats|uber eat|ubr eats|uber canada ubereats, DoorDash|dd doordash, SkipTheDishes|skip the dish, Foodora, Just Eat,
-Grubhub, Fantuan, HungryPanda, ~Ritual|ritual co, Too Good To Go, Aramark, Sodexo, Chartwells, Compass Group|compass vending,
-Eurest, HMSHost, SSP Canada, Canteen, Coca-Cola, Cineplex, Landmark Cinemas, Cinémas Guzzo, The Rec Room, Ticketmaster, StubHub`,
+Grubhub, Fantuan, HungryPanda, ~Ritual|ritual co, Too Good To Go, Aramark, Sodexo, Chartwells, Compass Group,
+Eurest, HMSHost, SSP Canada, Canteen, Coca-Cola, Japadog, Chungchun, Breka, Nayax, Cineplex|famous player, Landmark Cinemas, Cinémas Guzzo, The Rec Room, Ticketmaster|tmcanada, StubHub`,
 };

@@ -13,5 +13,5 @@ Foodland, Thrifty Foods, Farm Boy, Longo's, ~Metro, Food Basics, Super C, Adonis
 Sport Chek, Sports Experts, MEC|mountain equipment, Decathlon, Mark's, Lululemon, Uniqlo, H&M, Zara, Old Navy, Aritzia, Sephora, PetSmart, Pet Valu, Value Village,
 Netflix, Spotify, Disney+|disney plus, Crave, YouTube|google youtube, Audible, ~Steam|steamgames|steam purchase, PlayStation, Nintendo, Xbox|microsoft xbox, Twitch, Patreon,
 GoodLife, Planet Fitness, Fit4Less, Éconofitness, Anytime Fitness, YMCA, Wealthsimple, Questrade, Manulife, Sun Life, Canada Life, Blue Cross,
-Rogers Centre, Rogers Arena, Rogers Place, Bell Centre|centre bell, Air Canada Centre, Telus Health, Telus Spark|telus world, Uber One|uber pass|uberone`,
+Rogers Centre, Rogers Arena, Rogers Place, Bell Centre|centre bell, Air Canada Centre, Telus Health, Telus Spark|telus world, Uber One|uber pass|uber canada uberone`,
 };

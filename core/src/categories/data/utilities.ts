@@ -4,7 +4,7 @@ export const UTILITIES: NameTable = {
   "telephone-utilities": `
 Rogers, ~Bell|bell canada|bell mobility|bell mobilite|bell aliant|bell mts|bell one bill|bell fibe|bell internet|bell cda|bell mob,
 Telus, Fido, Koodo, Virgin Plus|virgin mobile, Freedom Mobile|wind mobile|~freedom, Public Mobile, Lucky Mobile, Chatr, Fizz, Vidéotron,
-~Shaw|shaw cable|shaw communications|shaw direct|shaw mobile|shaw internet, Cogeco, Eastlink, SaskTel, ~MTS, Tbaytel, Northwestel, TekSavvy,
+~Shaw|shaw cable|shaw communications|shaw direct|shaw mobile|shaw internet, Cogeco, Eastlink, SaskTel, ~MTS, Tbaytel, Northwestel, TekSavvy|tsi internet,
 Distributel, Start.ca, Primus, Oxio, EBOX, VMedia, Carrytel, Beanfield, ~Novus|novus entertainment, Xplore|xplornet, Starlink, Acanac, Execulink,
 Wightman, Access Communications, Westman Communications, Sogetel, Télébec, Maskatel, Altima Telecom, CIK Telecom, Lightspeed Internet, Comwave,
 Coextro, Purple Cow, City Wide Communications, PC Mobile, SpeakOut, PhoneBox, Fongo, VoIP.ms, Ooma, Vonage, RingCentral, OpenPhone,
@@ -23,7 +23,7 @@ Desjardins Insurance|desjardins ass|desjardins ins|desj ass, Certas, The Persona
 Northbridge, Unifund, Johnson Insurance, Promutuel, Beneva, La Capitale, SSQ, RBC Insurance|rbc ins, Chubb, Zensurance, Foxquilt, APOLLO Insurance,
 TruShield, PROLINK, BrokerLink, Westland Insurance, HUB International, Pro-Demnity, Victor Insurance, Lussier, Front Row Insurance,
 WSIB, WorkSafeBC, WCB, CNESST, WorkSafeNB, WorkplaceNL`,
-  "home-insurance": `Square One Insurance|square one ins, Duuo`,
+  "home-insurance": `Square One Insurance, Duuo`,
   rent: `
 WeWork, Regus, IWG, ~Spaces, Workhaus, iQ Offices, Centre for Social Innovation, Staples Studio, Breather, Peerspace, LiquidSpace,
 Public Storage, Access Storage, Dymon, Sentinel Storage, Depotium, StorageMart, Apple Self Storage, Maple Leaf Self Storage`,

@@ -7,14 +7,14 @@ Petro-Canada|petrocan|petro pass, Esso|imperial oil|circle k esso|couche tard es
 ~Pioneer|pioneer stn|pioneer station|pioneer energy, Fas Gas, Race Trac, Centex, Domo, Canco, Super Save Gas, Tempo Gas, Mohawk Gas,
 MacEwen, Stinson, Mr. Gas, Drummond's Gas, Sunoco, Olco, Crevier, Harnois, ~Sonic, Eko, Pétro-T, Pétroles, Filgo, Super Gaz,
 Wilsons Gas, North Atlantic Petroleum, Gas King, Hughes Petroleum, UFA, Flying J, Texaco, ARCO, Citgo, Valero, ~BP, ~Gulf,
-Speedway, Gale's Gas, Global Fuels, Costco Gas|costco essence|costco fuel|costco gaz,
+~Speedway, Gale's Gas, Global Fuels, Costco Gas|costco essence|costco fuel|costco gaz,
 Canadian Tire Gas|cdn tire gas|ct gas|cdn tire essence|canadian tire essence, Co-op Gas|coop gas|coop cardlock`,
   "vehicle-charging": `
 Tesla Supercharger, ChargePoint, ~FLO|flo services|flo ev|flo charging, AddÉnergie, Circuit électrique|electric circuit,
 Electrify Canada, Ivy Charging, SWTCH, BC Hydro EV, ChargeLab, ChargeHub, Shell Recharge, Hypercharge, Blink Charging, EVgo`,
   "vehicle-parking": `
 Impark|imperial parking, Green P|toronto parking|tpa, Precise ParkLink|parklink, ~Indigo Park|indigo park|park indigo|indigo neo|parc indigo,
-PayByPhone|pay by phone, HonkMobile|honk, EasyPark, Diamond Parking, ParkPlus|calgary parking|calgparkauth, Robbins Parking, WestPark, Vinci Park,
+PayByPhone|pay by phone, HonkMobile|honk, EasyPark, Diamond Parking, Advanced Parking|adv parking, ParkPlus|calgary parking|calgparkauth, Robbins Parking, WestPark, Vinci Park,
 Target Park, Unit Park, Park'N Fly, Park2Go, ParkMobile, SpotHero, Parkopedia, Parkedin, HotSpot Parking, hangTag, EPark,
 Agence de mobilité durable|agence de mobilite|p service mobile, Clicknpark, Copilote, Passport Parking, Go Park, Skypark, Jetset Parking`,
   "vehicle-repairs": `

@@ -36,7 +36,7 @@ CPA Ontario, CPA Canada, CPA Alberta, CPABC, Ordre des CPA, Law Society, Barreau
 ACTRA, UBCP, Canadian Actors' Equity|actors equity, Union des artistes|uda, IATSE, Guilde des musiciens, Writers Guild, Directors Guild, CARFAC, RAAV, SOCAN, Entandem, Casting Workbook,
 canfitpro, BCRPA, CSEP, Yoga Alliance, CFIB|fcei, Corporations Canada, Registraire des entreprises, BC Registries|bc registry, Ontario Business Registry`,
   training: `
-Udemy, Coursera, Skillshare, MasterClass, LinkedIn Learning, Pluralsight, Domestika, edX, Udacity, DataCamp, Codecademy, Frontend Masters, O'Reilly Media, LeetCode,
+BrainStation, Udemy, Coursera, Skillshare, MasterClass, LinkedIn Learning, Pluralsight, Domestika, edX, Udacity, DataCamp, Codecademy, Frontend Masters, O'Reilly Media, LeetCode,
 St. John Ambulance, Toastmasters, Pearson VUE, Prometric, NASM`,
   "management-fees": `Upwork, Etsy Fees|etsy seller|etsy bill, Freelancer.com, DistroKid, CD Baby, TuneCore`,
   subcontracts: `Fiverr, 99designs, Toptal`,
@@ -49,5 +49,5 @@ export const PAYERS: NameTable = {
   fees: `Uber, Lyft, DoorDash, SkipTheDishes, Instacart, Upwork, Fiverr, Toptal, Deel, ACTRA`,
   commissions: `RE/MAX, Royal LePage, Century 21, Keller Williams, Coldwell Banker, Sutton Group, eXp Realty, Right at Home, Via Capitale, Proprio Direct, commission`,
   grants: `Canada Council, arts council, Conseil des arts, CALQ, SODEC, Telefilm, Musicaction, Creative BC, Ontario Creates`,
-  "other-income": `~interest, ~interets, interest paid, interest earned, interest received, deposit interest, credit interest, bonus interest, interet sur`,
+  "other-income": `~interest, ~interets, interest paid, interest earned, interest received, deposit interest, credit interest, interest credit, bonus interest, interet sur`,
 };
