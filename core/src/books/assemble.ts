@@ -5,6 +5,16 @@ import { type Books, newestFirst } from "./books";
 export type LooseRecords = Pick<Books, "business"> &
   Partial<Omit<Books, "transactionsByMonth">> & { transactions?: readonly Transaction[] };
 
+export const NO_SIDE_RECORDS: Omit<Books, "business" | "transactionsByMonth"> = {
+  accounts: [],
+  categories: [],
+  useRecords: [],
+  trips: [],
+  taxPeriods: [],
+  rules: [],
+  repeats: [],
+};
+
 /** Books from plain lists, for figures that are computed outside the store. */
 export function assembleBooks({ transactions = [], ...records }: LooseRecords): Books {
   const transactionsByMonth = new Map<Month, Transaction[]>();
@@ -14,6 +24,5 @@ export function assembleBooks({ transactions = [], ...records }: LooseRecords): 
     if (rows) rows.push(transaction);
     else transactionsByMonth.set(month, [transaction]);
   }
-  const nothing = { accounts: [], categories: [], useRecords: [], trips: [], taxPeriods: [], rules: [], repeats: [] };
-  return { ...nothing, ...records, transactionsByMonth };
+  return { ...NO_SIDE_RECORDS, ...records, transactionsByMonth };
 }

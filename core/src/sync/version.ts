@@ -46,3 +46,11 @@ export function mergeVersions(holder: Version | undefined, challenger: Version):
   const contents = contentsBeat(challenger.data, holder.data) ? challenger : holder;
   return life === contents ? life : { ...life, data: contents.data };
 }
+
+/** Whether `version` holds a life or contents that `other` lacks. */
+export const isAheadOf = (version: Version, other: Version): boolean => mergeVersions(other, version) !== other;
+
+/** Whether a deleted record's contents are due to be erased. */
+export function isPastKeeping({ deletedAt }: Pick<Version, "deletedAt">, now: number): boolean {
+  return now - timeOf(deletedAt) >= DAYS_KEPT_AFTER_DELETION * 24 * 60 * 60 * 1000;
+}

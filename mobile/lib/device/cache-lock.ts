@@ -1,0 +1,20 @@
+export interface CacheHolder {
+  /** The cache is now this holder's alone. */
+  onGained(): void;
+  /** Another wants the cache, and gets it once this resolves. */
+  onAsked(): Promise<void>;
+  /** Another has taken the cache, after waiting in vain. */
+  onTaken(): void;
+}
+
+export interface CacheLock {
+  /** Asks for the cache back. */
+  claim(): void;
+  release(): void;
+}
+
+/** A phone runs one copy of the app, which has the cache from the start. */
+export function lockCache(holder: CacheHolder): CacheLock {
+  holder.onGained();
+  return { claim: () => undefined, release: () => undefined };
+}

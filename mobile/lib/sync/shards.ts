@@ -1,0 +1,33 @@
+import { monthOf } from "@tracker/core/calendar/day";
+import type { RecordType } from "@tracker/core/records/record-types";
+import type { Transaction } from "@tracker/core/records/transaction";
+import { isDeleted, type Version } from "@tracker/core/sync/version";
+import type { ShardEntry } from "./cache";
+
+/** The business, its accounts and the other small records, which every screen needs. */
+export const BASE_SHARD = "base";
+/** Holds refusals, where every other shard holds versions. */
+export const REFUSED_SHARD = "refused";
+
+export const isInBaseShard = (type: RecordType): boolean => type !== "transaction" && type !== "trip";
+
+export const transactionOf = (version: Version | undefined): Transaction | undefined =>
+  version?.type === "transaction" ? ((version.data as Transaction | null) ?? undefined) : undefined;
+
+export function shardOf(version: Version): string {
+  if (isInBaseShard(version.type)) return BASE_SHARD;
+  if (version.type === "trip") return "trips";
+  const transaction = transactionOf(version);
+  return transaction ? monthOf(transaction.date) : "erased";
+}
+
+export const isUnsorted = (version: Version | undefined): boolean =>
+  version !== undefined && !isDeleted(version) && transactionOf(version)?.classification === "unsorted";
+
+const isMonth = (name: string) => /^\d/.test(name);
+
+/** Months from the newest back, then the rest. */
+export function inLoadingOrder(shards: readonly ShardEntry[]): ShardEntry[] {
+  const months = shards.filter(({ name }) => isMonth(name)).sort((a, b) => (a.name < b.name ? 1 : -1));
+  return [...months, ...shards.filter(({ name }) => !isMonth(name))];
+}

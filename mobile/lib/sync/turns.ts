@@ -1,0 +1,21 @@
+/** Runs tasks one at a time, in order. A task starts at once, in the caller's own tick, when none is running. */
+export class Turns {
+  private last: Promise<unknown> | undefined;
+
+  take<Result>(task: () => Result | Promise<Result>): Result | Promise<Result> {
+    const result = this.last ? this.last.then(task) : task();
+    if (result instanceof Promise) {
+      const release = () => {
+        if (this.last === finished) this.last = undefined;
+      };
+      const finished: Promise<void> = result.then(release, release);
+      this.last = finished;
+    }
+    return result;
+  }
+
+  /** Resolves once every task taken so far has ended. */
+  async drained(): Promise<void> {
+    await this.last;
+  }
+}
