@@ -6,6 +6,7 @@ import { answerErrors, answerNotFound } from "./middleware/answer-errors";
 import { securityHeaders } from "./middleware/security-headers";
 import { addAuthRoutes } from "./routes/auth";
 import { addHealthRoute } from "./routes/health";
+import { addLinkRoutes } from "./routes/links";
 import { addRecordRoutes } from "./routes/records";
 import { addWebApp } from "./routes/web-app";
 import type { Context } from "./services/context";
@@ -29,6 +30,7 @@ export function createApp(context: Context, settings: Settings, sendCode: SendCo
 
   addRecordRoutes(app, context);
   addAuthRoutes(app, context, sendCode, settings.SIGN_IN_LIMIT);
+  addLinkRoutes(app, context, settings.AGGREGATOR_URL);
   addHealthRoute(app, context);
   app.use(API_PATHS, answerNotFound);
   if (settings.WEB_DIR) addWebApp(app, settings.WEB_DIR);

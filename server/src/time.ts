@@ -11,3 +11,6 @@ export const utcDay = (time: number): Day => new Date(time).toISOString().slice(
 
 /** No user's "today" is later than this, wherever they travel. */
 export const latestDayOnEarth = (time: number): Day => utcDay(time + 14 * HOUR);
+
+/** By this day's date it is "today" or earlier in every Canadian zone. */
+export const earliestDayInCanada = (time: number): Day => utcDay(time - 8 * HOUR);

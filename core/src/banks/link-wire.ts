@@ -7,10 +7,12 @@ export interface InstitutionList {
   institutions: { id: string; name: string }[];
 }
 
-/** `POST /links/start`, or 400 `institution_not_supported`. */
+/** `POST /links/start` with `institution`, or with `linkId` to relink; or 400 `institution_not_supported`. */
 export interface LinkStart {
   linkId: string;
   needs: "nothing" | "setup_token";
+  /** The aggregator's page on which the user makes a setup token. */
+  setupUrl?: string;
 }
 
 export interface BankAccount {
@@ -22,7 +24,10 @@ export interface BankAccount {
   type: AccountType;
 }
 
-/** `POST /links/complete`, with `linkId` and, where it was asked for, `setupToken`. */
+/**
+ * `POST /links/complete`, with `linkId` and, where it was asked for, `setupToken`. A token can be refused with 400
+ * `invalid_setup_token` or `setup_token_used`. After a 502 or a lost reply, the same token can be sent again.
+ */
 export interface LinkCompletion {
   linkId: string;
   accounts: BankAccount[];
