@@ -1,0 +1,60 @@
+import type { Day } from "../../calendar/day";
+import { DATE_ORDERS, type DateOrder } from "../choices";
+import { type StatementQuestion, StatementRefusal } from "../statement";
+import type { DateReadings } from "../written-date";
+
+/** A distinct date as the file spells it, with the first row that holds it. */
+export interface DateSpelling {
+  readonly line: number;
+  readonly value: string;
+  readonly description: string;
+  readonly readings: DateReadings;
+}
+
+const distinct = (values: readonly unknown[]) => new Set(values).size;
+const dayOfMonth = (day: Day | undefined) => Number(day?.slice(8));
+
+/** In 26-03-24 either end could be the year. The year is the end that changes less. */
+function withoutUnlikelyYears(orders: DateOrder[], spellings: readonly DateSpelling[]): DateOrder[] {
+  const years = (order: DateOrder) => distinct(spellings.map(({ readings }) => readings[order]?.slice(0, 4)));
+  const fewest = Math.min(...orders.map(years));
+  return orders.filter((order) => years(order) === fewest);
+}
+
+/** Unrelated rows that all fall on the same day of different months were rewritten day first by a spreadsheet. */
+function looksDayFirst(spellings: readonly DateSpelling[]): boolean {
+  const days = spellings.map(({ readings }) => dayOfMonth(readings.mdy));
+  return distinct(days) === 1 && distinct(spellings.map(({ description }) => description)) >= 3;
+}
+
+/** A day-first spreadsheet swaps the dates that it can read, rewrites them, and leaves those after the 12th alone. */
+function refuseHalfRewritten(settled: readonly DateSpelling[], open: readonly DateSpelling[]): void {
+  const isLate = ({ readings }: DateSpelling) => dayOfMonth(readings.mdy) > 12;
+  if (settled[0] && open.length > 0 && open.every(isLate) && !settled.some(isLate)) {
+    throw new StatementRefusal("dates_rewritten", settled[0].line);
+  }
+}
+
+/** The order that fits every date, or else the likeliest one with the question to ask. */
+export function findDateOrder(
+  spellings: readonly DateSpelling[],
+  bankIsMonthFirst: boolean,
+  chosen: DateOrder | undefined,
+): { order: DateOrder; question?: StatementQuestion } {
+  const dates = spellings.filter(({ readings }) => DATE_ORDERS.some((order) => readings[order]));
+  const isOpen = ({ readings }: DateSpelling) => distinct(DATE_ORDERS.map((order) => readings[order])) > 1;
+  const [open, settled] = [dates.filter(isOpen), dates.filter((date) => !isOpen(date))];
+  if (bankIsMonthFirst) refuseHalfRewritten(settled, open);
+
+  const fitting = DATE_ORDERS.filter((order) => open.every(({ readings }) => readings[order]));
+  // A remembered choice gives way to a file that can only be read another way.
+  if (chosen && (fitting.length === 0 || fitting.includes(chosen))) return { order: chosen };
+  const orders = fitting.length > 0 ? withoutUnlikelyYears(fitting, open) : (["mdy", "dmy"] satisfies DateOrder[]);
+  const [order = "mdy"] = orders;
+  const doubtful = open.find(({ readings }) => distinct(orders.map((each) => readings[each])) > 1);
+  if (!doubtful) return { order };
+
+  const isBanksOwn = bankIsMonthFirst && fitting.includes("mdy") && open.every(({ value }) => value.includes("/"));
+  if (isBanksOwn && !looksDayFirst(open)) return { order: "mdy" };
+  return { order, question: { about: "dateOrder", line: doubtful.line, value: doubtful.value, orders } };
+}

@@ -1,0 +1,14 @@
+import { expectedOf, fixture, read, SAMPLES } from "./support";
+
+test.each(SAMPLES)("%s gives its expected rows", (name) => {
+  const { rows, skipped, question } = read(fixture(name));
+  const expected = expectedOf(name);
+  expect(question).toBeUndefined();
+  expect(rows).toMatchObject(
+    expected.rows.map(({ descriptionContains, ...row }) => ({
+      ...row,
+      description: expect.stringContaining(descriptionContains),
+    })),
+  );
+  expect(skipped).toMatchObject(expected.skipped);
+});
