@@ -7,7 +7,7 @@ import { categoriesById, type Category } from "../categories/catalogue";
 import type { Business } from "../records/business";
 import { type Portion, portionsOf } from "../records/transaction";
 import { lacksTax } from "../sales-tax/registration";
-import { addAmounts, type Amounts, noAmounts } from "./amounts";
+import { addAmounts, type Amounts, noAmounts, sumOf } from "./amounts";
 import { figureLine, lineUse } from "./line";
 import { type LineUse, recordShares, type RecordShare } from "./use-share";
 
@@ -104,5 +104,9 @@ export function talliesIn(books: Books, range: DayRange): Readonly<Tally>[] {
 }
 
 export function unsortedCountIn(books: Books, range: DayRange): number {
-  return slicesIn(books, range).reduce((sum, slice) => sum + slice.unsortedCount, 0);
+  return sumOf(slicesIn(books, range), ({ unsortedCount }) => unsortedCount);
+}
+
+export function uncategorizedCountOf(tallies: readonly Readonly<Tally>[]): number {
+  return sumOf(tallies, ({ category, lineCount }) => (category ? 0 : lineCount));
 }

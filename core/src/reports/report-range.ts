@@ -17,3 +17,9 @@ export function wholeTaxYear(range: DayRange, fiscalStart: FiscalStart): number 
   const { start, end } = taxYearRange(taxYear, fiscalStart);
   return start === range.start && end === range.end ? taxYear : null;
 }
+
+/** Oldest first. */
+export function taxYearsTouching({ start, end }: DayRange, fiscalStart: FiscalStart): number[] {
+  const first = taxYearOf(start, fiscalStart);
+  return Array.from({ length: taxYearOf(end, fiscalStart) - first + 1 }, (_, index) => first + index);
+}

@@ -1,11 +1,11 @@
 import type { Books } from "../books/books";
 import type { DayRange } from "../calendar/day";
-import { taxYearOf } from "../calendar/fiscal-year";
 import { sumOf } from "../deductions/amounts";
 import { type MissingRecord, missingRecordsAmong } from "../deductions/missing-records";
-import { talliesIn, unsortedCountIn } from "../deductions/tally";
+import { talliesIn, uncategorizedCountOf, unsortedCountIn } from "../deductions/tally";
 import { tripsExceedTotal } from "../deductions/use-share";
 import type { UseKind, UseRecord } from "../records/use-record";
+import { taxYearsTouching } from "./report-range";
 
 export type ReportWarning =
   | { readonly type: "unsorted" | "uncategorized"; readonly count: number }
@@ -22,7 +22,7 @@ export function reportWarnings(books: Books, range: DayRange): ReportWarning[] {
   const tallies = talliesIn(books, range);
   const warnings: ReportWarning[] = [];
 
-  const uncategorized = sumOf(tallies, ({ category, lineCount }) => (category ? 0 : lineCount));
+  const uncategorized = uncategorizedCountOf(tallies);
   if (uncategorized) warnings.push({ type: "uncategorized", count: uncategorized });
   const unsorted = unsortedCountIn(books, range);
   if (unsorted) warnings.push({ type: "unsorted", count: unsorted });
@@ -33,11 +33,9 @@ export function reportWarnings(books: Books, range: DayRange): ReportWarning[] {
     if (count) warnings.push({ type: "ambiguous-record", kind, count });
   }
 
-  const { fiscalYearStart } = books.business;
-  const [firstYear, lastYear] = [taxYearOf(range.start, fiscalYearStart), taxYearOf(range.end, fiscalYearStart)];
-  for (const record of books.useRecords) {
-    const isInRange = firstYear <= record.taxYear && record.taxYear <= lastYear;
-    if (isInRange && tripsExceedTotal(record, books.trips)) warnings.push({ type: "trips-exceed-total", record });
+  const taxYears = taxYearsTouching(range, books.business.fiscalYearStart);
+  for (const record of books.useRecords.filter(({ taxYear }) => taxYears.includes(taxYear))) {
+    if (tripsExceedTotal(record, books.trips)) warnings.push({ type: "trips-exceed-total", record });
   }
 
   const cents = sumOf(tallies, ({ amounts }) => amounts.unregisteredTaxCents);

@@ -3,7 +3,7 @@ import { cachedBy } from "../books/cached";
 import type { Day, DayRange } from "../calendar/day";
 import { sumOf, totalOf } from "../deductions/amounts";
 import { type MissingRecord, missingRecordsAmong } from "../deductions/missing-records";
-import { talliesIn, unsortedCountIn } from "../deductions/tally";
+import { talliesIn, uncategorizedCountOf, unsortedCountIn } from "../deductions/tally";
 import type { Business } from "../records/business";
 import { derivedId } from "../records/derived-id";
 import { filedAtOf, paidAtOf, type TaxPeriod } from "../records/tax-period";
@@ -81,7 +81,7 @@ function figurePeriod(books: Books, span: PeriodSpan, today: Day): FilingPeriod 
     difference: returnDifference(current, figures),
     taxPaidCents: totals.taxPaidCents,
     notClaimableCents: totals.taxPaidCents - totals.itcCents,
-    uncategorizedCount: sumOf(tallies, ({ category, lineCount }) => (category ? 0 : lineCount)),
+    uncategorizedCount: uncategorizedCountOf(tallies),
     lacksTaxCount: sumOf(tallies, ({ lacksTaxCount }) => lacksTaxCount),
     unsortedCount: unsortedCountIn(books, days),
     missingRecords: missingRecordsAmong(tallies.filter(({ amounts }) => amounts.taxPaidCents !== 0)),
