@@ -1,0 +1,65 @@
+import type { Books } from "../books/books";
+import { cachedBy } from "../books/cached";
+import { type Change, edit, restore } from "../books/change";
+import { merchantOf, readingOf } from "../categories/merchant";
+import { derivedId } from "../records/derived-id";
+import type { Draft } from "../records/record-types";
+import type { SortingRule } from "../records/sorting-rule";
+import type { Transaction } from "../records/transaction";
+import { unsortedRows } from "./piles";
+import { type Sorting, sortRow } from "./sorting";
+
+type Subject = Pick<Transaction, "description" | "direction">;
+type Scope = Pick<SortingRule, "merchantKey" | "direction">;
+
+const scopeKey = ({ merchantKey, direction }: Scope) => `${direction} ${merchantKey}`;
+const scopeOf = ({ description, direction }: Subject): Scope => ({
+  merchantKey: merchantOf(description).key,
+  direction,
+});
+
+const rulesByScope = cachedBy((rules: Books["rules"]) => new Map(rules.map((rule) => [scopeKey(rule), rule])));
+
+export function ruleFor({ rules }: Pick<Books, "rules">, subject: Subject): SortingRule | undefined {
+  return rules.length ? rulesByScope(rules).get(scopeKey(scopeOf(subject))) : undefined;
+}
+
+/** False for "CHEQUE 104" and the like, since the next one may be to someone else. */
+export const isRepeatable = ({ description }: Subject): boolean => readingOf(description).namesSomeone;
+
+function unsortedIn(books: Books, { merchantKey, direction }: Scope): Transaction[] {
+  return unsortedRows(books).filter(
+    (row) => row.direction === direction && !row.parts?.length && merchantOf(row.description).key === merchantKey,
+  );
+}
+
+/** The other unsorted transactions of a merchant, with money going the same way. */
+export function othersLike(books: Books, row: Transaction): Transaction[] {
+  return isRepeatable(row) ? unsortedIn(books, scopeOf(row)).filter(({ id }) => id !== row.id) : [];
+}
+
+export function sortAlike(books: Books, rows: readonly Transaction[], sorting: Sorting): Change[] {
+  return rows.map((row) => edit("transaction", sortRow(books, row, sorting, null)));
+}
+
+/** The rule that "Always do this" makes. A merchant has one rule for each direction, on every device. */
+export function ruleFrom(books: Books, row: Subject, sorting: Sorting): Draft<"rule"> {
+  const scope = scopeOf(row);
+  const { classification, categoryId, businessUsePct, taxChoice } = sorting;
+  return {
+    id: derivedId("rule", scope.merchantKey, scope.direction),
+    ...ruleFor(books, row),
+    ...scope,
+    merchantName: merchantOf(row.description).name,
+    classification,
+    categoryId,
+    businessUsePct,
+    taxChoice: taxChoice?.kind === "typed" ? null : taxChoice,
+  };
+}
+
+/** Saves a rule, even one that was removed before, and sorts what waits for it. What is sorted stays as it is. */
+export function saveRule(books: Books, rule: Draft<"rule">): Change[] {
+  const sorted = unsortedIn(books, rule).map((row) => edit("transaction", sortRow(books, row, rule, rule.id)));
+  return [edit("rule", rule), restore("rule", rule.id), ...sorted];
+}
