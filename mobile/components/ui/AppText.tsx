@@ -1,0 +1,42 @@
+import { StyleSheet, Text, type TextProps } from "react-native";
+import { themedStyles } from "@/lib/theme/styles";
+import { TYPE } from "@/lib/theme/tokens";
+
+const TONES = [
+  "text",
+  "secondary",
+  "goldText",
+  "gold",
+  "onGold",
+  "onBar",
+  "onBarSecondary",
+  "onAmber",
+  "positive",
+  "danger",
+] as const;
+
+export type Tone = (typeof TONES)[number];
+
+export interface AppTextProps extends TextProps {
+  variant?: keyof typeof TYPE;
+  tone?: Tone;
+  /** A figure: tabular digits, aligned right, never squeezed by its neighbour. */
+  figure?: boolean;
+}
+
+export function AppText({ variant = "body", tone = "text", figure, style, ...props }: AppTextProps) {
+  const tones = useTones();
+  return <Text {...props} style={[variants[variant], tones[tone], figure ? styles.figure : styles.words, style]} />;
+}
+
+const variants = StyleSheet.create(TYPE);
+
+const useTones = themedStyles(
+  (palette) =>
+    Object.fromEntries(TONES.map((tone) => [tone, { color: palette[tone] }])) as Record<Tone, { color: string }>,
+);
+
+const styles = StyleSheet.create({
+  words: { flexShrink: 1 },
+  figure: { fontVariant: ["tabular-nums"], textAlign: "right", flexShrink: 0 },
+});

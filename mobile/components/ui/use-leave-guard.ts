@@ -1,0 +1,36 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
+import { goBack } from "@/lib/navigation/destinations";
+import { confirm } from "./dialogs";
+
+/** Asks before a screen with unsaved changes is left. Returns a way to leave without asking, for after a save. */
+export function useLeaveGuard(hasUnsavedChanges: boolean): (leave?: () => void) => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const mayLeave = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    const question = {
+      title: t("common.unsaved.title"),
+      confirmLabel: t("common.unsaved.discard"),
+      cancelLabel: t("common.unsaved.keep"),
+      danger: true,
+    };
+    if (mayLeave.current || (await confirm(question))) navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== "web" || !hasUnsavedChanges) return;
+    const holdPage = (event: Event) => event.preventDefault();
+    window.addEventListener("beforeunload", holdPage);
+    return () => window.removeEventListener("beforeunload", holdPage);
+  }, [hasUnsavedChanges]);
+
+  return (leave = goBack) => {
+    mayLeave.current = true;
+    leave();
+  };
+}

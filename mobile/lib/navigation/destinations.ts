@@ -1,0 +1,52 @@
+import type { Day } from "@tracker/core/calendar/day";
+import type { CategoryGroup } from "@tracker/core/categories/catalogue";
+import type { Classification } from "@tracker/core/records/transaction";
+import type { UseKind } from "@tracker/core/records/use-record";
+import { router } from "expo-router";
+
+/** Which transactions stand behind a figure or a warning. It travels in the address, so it holds no text of the user's. */
+export type TransactionsQuery = {
+  status?: Classification;
+  /** Category ids, joined by commas. */
+  category?: string;
+  group?: CategoryGroup;
+  /** A T2125 line, or a GIFI code for a corporation. */
+  line?: string;
+  account?: string;
+  useRecord?: string;
+  start?: Day;
+  end?: Day;
+  flag?:
+    | "uncategorized"
+    | "tax-not-entered"
+    | "income"
+    | "deductions"
+    | "tax-collected"
+    | "tax-paid"
+    | "provincial-tax"
+    | "tax-while-unregistered"
+    | "use-record-to-choose";
+};
+
+export type TabPath = "/" | "/transactions" | "/taxes" | "/reports" | "/more";
+
+/** Closes any screens that lie over the tabs, where `navigate` alone would stack a second set of tabs on them. */
+export function openTab(path: TabPath): void {
+  if (router.canDismiss()) router.dismissTo(path);
+  else router.navigate(path);
+}
+
+/** A screen opened by its address has nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace("/");
+}
+
+export const openMatches = (query: TransactionsQuery) => router.push({ pathname: "/matches", params: query });
+export const openTransaction = (id: string) => router.push({ pathname: "/transaction/[id]", params: { id } });
+export const openNewTransaction = () => router.push("/transaction/new");
+export const openHomeVehicle = (params: { kind: UseKind; year: number }) =>
+  router.push({ pathname: "/home-vehicle", params });
+export const openLinkAccount = () => router.push("/link-account");
+export const openImport = (account?: string) =>
+  router.push({ pathname: "/import", params: account ? { account } : {} });
