@@ -64,3 +64,22 @@ export const aUseRecord = (fields = {}) => ({
 
 export const booksWith = (records = {}) =>
   assembleBooks({ business: aBusiness(), accounts: [anAccount()], ...records });
+
+const TYPE_OF_LIST = {
+  accounts: "account",
+  transactions: "transaction",
+  categories: "category",
+  useRecords: "useRecord",
+  trips: "trip",
+  taxPeriods: "taxPeriod",
+  rules: "rule",
+  repeats: "repeat",
+};
+
+/** The same lists as `booksWith` takes, as typed records for a server. */
+export const recordsToUpload = ({ business = aBusiness(), accounts = [anAccount()], ...rest } = {}) => [
+  { type: "business", record: business },
+  ...Object.entries<any>({ accounts, ...rest }).flatMap(([list, records]) =>
+    records.map((record) => ({ type: TYPE_OF_LIST[list], record })),
+  ),
+];

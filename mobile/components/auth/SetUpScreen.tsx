@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+import { Onboarding } from "@/components/business/Onboarding";
+import { Button } from "@/components/ui/Button";
+import { HeaderAction } from "@/components/ui/HeaderAction";
+import { NothingHere, Waiting } from "@/components/ui/NothingHere";
+import { Screen } from "@/components/ui/Screen";
+import { problemText } from "@/lib/i18n";
+import { useBooksStatus } from "@/lib/store/books";
+import { signOut } from "@/lib/store/session";
+import { syncNow, useSyncStatus } from "@/lib/store/sync-status";
+
+/** Between signing in and having books to show. Onboarding starts only once the server has said that there are none. */
+export function SetUpScreen() {
+  const { t } = useTranslation();
+  const phase = useBooksStatus((status) => status.phase);
+  const online = useSyncStatus((status) => status.online);
+  if (phase === "needs-onboarding") return <Onboarding />;
+  if (phase === "unreadable") {
+    return (
+      <Screen kind="alone" title={t("common.appName")}>
+        <NothingHere icon="lock-closed-outline" title={t("auth.unreadable")} text={t("auth.unreadableDetail")} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      kind="alone"
+      title={t("common.appName")}
+      actions={<HeaderAction label={t("settings.signOut")} onPress={signOut} />}
+    >
+      {online ? (
+        <Waiting text={t("common.loading")} />
+      ) : (
+        <NothingHere icon="cloud-offline-outline" title={problemText("unreachable")} text={t("auth.firstSyncNeeded")}>
+          <Button label={t("common.retry")} onPress={syncNow} />
+        </NothingHere>
+      )}
+    </Screen>
+  );
+}
