@@ -1,0 +1,4 @@
+export * from "../../core/test/support/records";
+export * from "../../scripts/support/browser-actions";
+export * from "./accessibility";
+export * from "./fixtures";
