@@ -48,6 +48,13 @@ export function signedCents({ amountCents, direction }: Pick<Portion, "amountCen
   return direction === "income" ? amountCents : -amountCents;
 }
 
+type Signed = Parameters<typeof signedCents>[0];
+
+/** What the parts leave of the whole. Money in is positive. */
+export function unassignedCents(whole: Signed, parts: readonly Signed[]): number {
+  return parts.reduce((left, part) => left - signedCents(part), signedCents(whole));
+}
+
 export function checkTaxFits(portion: Portion, context: z.RefinementCtx): void {
   if (portion.amountCents > 0 && portion.gstHstCents + portion.pstCents >= portion.amountCents) {
     const field = portion.gstHstCents > 0 ? "gstHstCents" : "pstCents";
@@ -74,7 +81,7 @@ export const transactionSchema = portionFields
   .superRefine((transaction, context) => {
     checkTaxFits(transaction, context);
     const { parts } = transaction;
-    if (parts?.length && parts.reduce((sum, part) => sum + signedCents(part), 0) !== signedCents(transaction)) {
+    if (parts?.length && unassignedCents(transaction, parts) !== 0) {
       context.addIssue({ code: "custom", path: ["parts"], message: "parts_must_add_up_to_the_amount" });
     }
   });
