@@ -35,6 +35,13 @@ export const useRecordSchema = z
     closingOdometer: quantity.nullish(),
     /** Business kilometres are the sum of this vehicle's trips, and `businessQty` is not read. */
     usesLogbook: z.boolean().nullish(),
+    /**
+     * Set until a vehicle's kilometres are known: `total` while a logbook runs, `both` with only an opening reading.
+     * The record then holds 0 of 1 km and no `usesLogbook`, so that every version of the app claims nothing for it.
+     */
+    awaiting: z.enum(["total", "both"]).nullish(),
+    /** The day on which the total was last entered. One entered before the year's end is only the total so far. */
+    totalAsOf: calendarDay.nullish(),
   })
   .superRefine((record, context) => {
     const refuse = (field: string, message: string) => context.addIssue({ code: "custom", path: [field], message });
