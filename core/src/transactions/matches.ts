@@ -1,10 +1,7 @@
 import type { MonthOfTransactions } from "../books/books";
 import { cachedBy } from "../books/cached";
-import { categoriesById } from "../categories/catalogue";
-import { addAmounts, type Amounts, noAmounts, sumOf } from "../deductions/amounts";
-import { figureLine } from "../deductions/line";
-import { recordShares } from "../deductions/use-share";
-import { type Portion, portionsOf, type Transaction } from "../records/transaction";
+import { sumOf } from "../deductions/amounts";
+import { type Portion, type Transaction } from "../records/transaction";
 import { portionTest, type QueryContext, type TransactionsQuery } from "./query";
 import { searchTest, searchTexts } from "./search";
 
@@ -71,30 +68,4 @@ export function totalsOfMatches(months: readonly MonthMatches[]): MatchTotals {
     inCents: sumOf(months, ({ inCents }) => inCents),
     outCents: sumOf(months, ({ outCents }) => outCents),
   };
-}
-
-/** A report counts the categorized lines. A filing period counts both. */
-export interface MatchFigures {
-  readonly categorized: Amounts;
-  readonly uncategorized: Amounts;
-}
-
-/** What the matching business lines of some transactions add to a report or a return. */
-export function figuresOfMatches(
-  books: QueryContext,
-  months: readonly Pick<MonthMatches, "rows" | "someParts">[],
-): MatchFigures {
-  const figures = { categorized: noAmounts(), uncategorized: noAmounts() };
-  const [categories, shares] = [categoriesById(books.categories), recordShares(books)];
-  for (const { rows, someParts } of months) {
-    for (const row of rows) {
-      for (const portion of someParts.get(row) ?? portionsOf(row)) {
-        if (portion.classification !== "business") continue;
-        const category = categories.get(portion.categoryId ?? "");
-        const { amounts } = figureLine(books.business, shares, portion, row.date, category);
-        addAmounts(category ? figures.categorized : figures.uncategorized, amounts);
-      }
-    }
-  }
-  return figures;
 }

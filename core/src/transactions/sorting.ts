@@ -20,6 +20,9 @@ export function isUncategorized({ categories }: Pick<Books, "categories">, porti
   return portion.classification === "business" && !categoriesById(categories).has(portion.categoryId ?? "");
 }
 
+/** Any tax, or an explicit "none". Nothing done to many transactions at once replaces it. */
+export const hasTax = (portion: Portion): boolean => isTaxEntered(portion) || portion.pstCents > 0;
+
 /** A split transaction waits in the Inbox while any part does. */
 export const awaitsSorting = (row: Row): boolean => portionsOf(row).some(isUnsorted);
 
@@ -44,7 +47,7 @@ export function sortPortion<P extends Portion>(books: Books, portion: P, date: D
   if (classification === "personal") return { ...portion, classification };
   const businessUsePct = portion.businessUsePct < 100 ? portion.businessUsePct : sorting.businessUsePct;
   const sorted = { ...portion, classification, categoryId: categoryId ?? portion.categoryId, businessUsePct };
-  const takesTax = taxChoice?.kind !== "typed" && !isTaxEntered(portion) && isRegisteredOn(books.business, date);
+  const takesTax = taxChoice?.kind !== "typed" && !hasTax(portion) && isRegisteredOn(books.business, date);
   return takesTax && taxChoice ? withTaxChoice(sorted, date, taxChoice) : sorted;
 }
 
