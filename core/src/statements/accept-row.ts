@@ -3,7 +3,7 @@ import type { AccountType } from "../records/account";
 import { derivedId } from "../records/derived-id";
 import { EARLIEST_DAY, MAX_AMOUNT_CENTS } from "../records/fields";
 import { foldText } from "../text/fold";
-import { fitDescription } from "./bank-text";
+import { fitDescription } from "../banks/bank-text";
 import type { RowProblem, SkippedRow, StatementAccount, StatementRow, UnreadableRow } from "./statement";
 import type { WrittenAmount } from "./written-amount";
 

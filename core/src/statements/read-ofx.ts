@@ -1,7 +1,7 @@
 import { parseSync } from "ofx-js";
 import { z } from "zod";
 import { describeAccount, type Entry, isForeignCurrency, unreadable } from "./accept-row";
-import { joinTexts } from "./bank-text";
+import { joinTexts } from "../banks/bank-text";
 import { type SkippedRow, type StatementAccount, StatementRefusal } from "./statement";
 import { readWrittenAmount } from "./written-amount";
 import { readWrittenDate } from "./written-date";

@@ -43,6 +43,7 @@ export function openStatement(bytes: Uint8Array): StatementReader {
   if (entries.length === 0) throw new StatementRefusal("no_transactions");
   return (today, { outIsPositive = false } = {}) => ({
     format: "ofx",
+    layoutKey: "ofx",
     institution: "",
     outIsPositive,
     ...acceptEntries(entries, outIsPositive, today),

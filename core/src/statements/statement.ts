@@ -54,14 +54,14 @@ export type StatementQuestion =
   | { readonly about: "signs"; readonly example: StatementRow };
 
 export interface TableShape {
-  /** Tells one download layout from another, so that choices are reused only where they fit. */
-  readonly layoutKey: string;
   readonly columns: readonly { readonly name: string; readonly example: string }[];
   readonly assigned: NonNullable<ImportChoices["columns"]>;
 }
 
 export interface Statement {
   readonly format: StatementFormat;
+  /** Tells one download layout from another, so that choices are reused only where they fit. */
+  readonly layoutKey: string;
   /** Empty unless the layout is a known bank's. */
   readonly institution: string;
   readonly rows: readonly StatementRow[];

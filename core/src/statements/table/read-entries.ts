@@ -1,7 +1,7 @@
 import type { Day } from "../../calendar/day";
 import { foldText } from "../../text/fold";
 import { describeAccount, type Entry, isForeignCurrency, unreadable } from "../accept-row";
-import { joinTexts } from "../bank-text";
+import { joinTexts } from "../../banks/bank-text";
 import { type SkippedRow, type StatementAccount, StatementRefusal } from "../statement";
 import { cellsAt, type Columns, filledWidth, firstFilled, type Line } from "./columns";
 import type { Table } from "./find-table";

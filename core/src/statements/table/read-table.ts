@@ -31,10 +31,9 @@ function spellingsOf(lines: readonly Line[], columns: Columns): Map<string, Date
   return spellings;
 }
 
-function shapeOf({ lines, header, width, layoutKey }: Table, columns: Columns): TableShape {
+function shapeOf({ lines, header, width }: Table, columns: Columns): TableShape {
   const full = lines.slice(0, LINES_SEARCHED_FOR_EXAMPLES).filter(({ cells }) => cells.filter(Boolean).length > 1);
   return {
-    layoutKey,
     columns: Array.from({ length: width }, (_, at) => ({
       name: header?.cells[at] ?? "",
       example: full.find(({ cells }) => cells[at])?.cells[at] ?? "",
@@ -65,6 +64,7 @@ export function readTable(table: Table, choices: ImportChoices, today: Day): Sta
 
   return {
     format: "csv",
+    layoutKey: table.layoutKey,
     institution: layout?.institution ?? "",
     rows,
     skipped,
