@@ -59,7 +59,7 @@ function asLive(version: Version, data: Contents | null): Version {
   return { type: version.type, id: version.id, life: version.life + (isDeleted(version) ? 1 : 0), data };
 }
 
-function asDeleted(version: Version, { now }: Occasion, withdrawn: boolean | undefined): Version {
+function asDeleted(version: Version, { now }: Occasion, withdrawn: boolean): Version {
   return { ...version, life: version.life + 1, deletedAt: now, ...(withdrawn && { withdrawn }) };
 }
 
@@ -110,6 +110,7 @@ export function versionAfterUndo(
       ? { ...before.data, ...personStamps(current.data, occasion) }
       : current.data;
   if (before && !isDeleted(before)) return asLive(current, data);
-  if (isDeleted(current)) return { ...current, data };
-  return asDeleted({ ...current, data }, occasion, !before || before.withdrawn);
+  const withdrawn = !before || Boolean(before.withdrawn);
+  if (isDeleted(current) && Boolean(current.withdrawn) === withdrawn) return { ...current, data };
+  return asDeleted(asLive(current, data), occasion, withdrawn);
 }

@@ -4,7 +4,8 @@ const NAME = "books-cache";
 const ASK_EVERY_MS = 250;
 /** A tab that the browser has put to sleep never answers. */
 const TAKE_AFTER_MS = 8_000;
-const SIGNS_OF_USE = ["focus", "pointerdown", "keydown"];
+const QUIET_MS = 200;
+const SIGNS_OF_USE = ["focus", "pointerdown", "keydown", "visibilitychange"];
 
 /**
  * One tab at a time writes the cache: the one in use. Touching another tab asks for it, and a tab that has handed it
@@ -15,6 +16,7 @@ export const lockCache: typeof phone.lockCache = (holder) => {
   let inLine: AbortController | undefined;
   let letGo: (() => void) | undefined;
   let asking: ReturnType<typeof setInterval> | undefined;
+  let quiet: ReturnType<typeof setTimeout> | undefined;
   let isHandingOver = false;
   let isReleased = false;
 
@@ -55,7 +57,7 @@ export const lockCache: typeof phone.lockCache = (holder) => {
     }, ASK_EVERY_MS);
   }
 
-  channel.onmessage = async () => {
+  async function giveWay() {
     if (isHandingOver) return;
     // A tab that is only waiting goes to the back of the line, behind the one that asks.
     if (!letGo) return asking ? undefined : request();
@@ -65,18 +67,29 @@ export const lockCache: typeof phone.lockCache = (holder) => {
     letGo?.();
     letGo = undefined;
     if (!isReleased) request();
-  };
+  }
+
+  function followWrites() {
+    clearTimeout(quiet);
+    // A hidden tab catches up when it is shown and claims the cache.
+    quiet = setTimeout(() => letGo || document.hidden || holder.onWrittenElsewhere(), QUIET_MS);
+  }
+
+  channel.onmessage = ({ data }) => (data === "written" ? followWrites() : void giveWay());
 
   const listening = new AbortController();
-  for (const sign of SIGNS_OF_USE) window.addEventListener(sign, claim, { capture: true, signal: listening.signal });
+  const onUse = () => document.hidden || claim();
+  for (const sign of SIGNS_OF_USE) window.addEventListener(sign, onUse, { capture: true, signal: listening.signal });
   request();
   claim();
 
   return {
     claim,
+    announce: () => isReleased || channel.postMessage("written"),
     release() {
       isReleased = true;
       listening.abort();
+      clearTimeout(quiet);
       stopAsking();
       inLine?.abort();
       letGo?.();

@@ -2,11 +2,12 @@ import type { Books } from "@tracker/core/books/books";
 import { cachedBy } from "@tracker/core/books/cached";
 import type { Change } from "@tracker/core/books/change";
 import type { RecordType } from "@tracker/core/records/record-types";
+import { idOf } from "@tracker/core/sync/step";
 import { isPastKeeping, type Version } from "@tracker/core/sync/version";
 import { randomUUID } from "expo-crypto";
 import { useMemo } from "react";
 import type { BooksEngine } from "../sync/engine";
-import type { CommitOptions, Receipt } from "../sync/recorder";
+import { type CommitOptions, NotSavedError, type Receipt } from "../sync/recorder";
 import { withBooks } from "./session";
 import { booksStatusStore, useShown } from "./state";
 
@@ -35,12 +36,25 @@ function saveAndSync<Result>(save: (engine: BooksEngine) => Promise<Result>): Pr
   });
 }
 
+/** An edit made from what this tab last saw must not wipe what another tab has saved since. */
+async function refuseIfOvertaken(changes: readonly Change[], seen: BooksEngine, current: BooksEngine): Promise<void> {
+  await current.loaded;
+  const writeIn = (engine: BooksEngine, change: Change) => engine.versionOf(change.type, idOf(change))?.data?.writeId;
+  if (changes.some((change) => change.kind === "edit" && writeIn(seen, change) !== writeIn(current, change))) {
+    throw new NotSavedError(new Error("The record was changed in another tab."));
+  }
+}
+
 /**
  * Saves changes as one step, which shows at once and resolves when it is on disk. It rejects, keeping nothing of the
  * step, with `InvalidRecordError` (its `problems` name the fields) or with `NotSavedError`.
  */
 export function commit(changes: readonly Change[], options?: CommitOptions): Promise<Receipt> {
-  return saveAndSync((engine) => engine.commit(changes, options));
+  const shown = useShown.getState().engine;
+  return saveAndSync(async (engine) => {
+    if (shown && shown !== engine) await refuseIfOvertaken(changes, shown, engine);
+    return engine.commit(changes, options);
+  });
 }
 
 /** Resolves with how many records were left alone because they have changed since. */

@@ -4,9 +4,9 @@ import { storage } from "../device/storage";
 import { clearCache, NewerFormatError } from "../sync/cache";
 import { NotSavedError } from "../sync/recorder";
 import { Turns } from "../sync/turns";
-import { sealedVault } from "../sync/vault";
-import { RunningBooks } from "./running-books";
-import { booksStatusStore, patch, showNothing } from "./state";
+import { sealedVault, type Vault } from "../sync/vault";
+import { readBooks, RunningBooks } from "./running-books";
+import { booksStatusStore, patch, showEngine, showNothing } from "./state";
 
 interface Waiter {
   resolve(books: RunningBooks): void;
@@ -33,6 +33,7 @@ export class OpenBooks {
         this.running?.engine.abandon();
         void this.handovers.take(() => this.stop());
       },
+      onWrittenElsewhere: () => void this.handovers.take(() => this.follow()),
     });
   }
 
@@ -60,13 +61,29 @@ export class OpenBooks {
   private async start(): Promise<void> {
     try {
       if (this.fault || !(await this.isStillSignedIn())) return;
-      const running = new RunningBooks(this.userId, sealedVault(storage, await openCacheCipher()));
+      const running = new RunningBooks(this.userId, await this.openVault());
       this.running = running;
       running.engine.loaded.catch((fault: unknown) => this.running === running && this.refuse(fault));
       for (const { resolve } of this.waiters.splice(0)) resolve(running);
     } catch (fault) {
       this.refuse(fault);
     }
+  }
+
+  private async follow(): Promise<void> {
+    try {
+      if (this.running || this.fault || !(await this.isStillSignedIn())) return;
+      const engine = await readBooks(this.userId, await this.openVault());
+      // Shards that the other tab replaced during the reading look damaged.
+      if (engine.state().downloaded) showEngine(engine);
+    } catch {
+      // What is on screen stays until the other tab's next write, or until this one has the cache.
+    }
+  }
+
+  private async openVault(): Promise<Vault> {
+    const vault = sealedVault(storage, await openCacheCipher());
+    return { ...vault, set: (key, text) => vault.set(key, text).then(() => this.lock.announce()) };
   }
 
   private async stop(): Promise<void> {

@@ -13,6 +13,14 @@ import { patch, showEngine, syncStatusStore, useShown } from "./state";
 
 const host: Host = { now: () => Date.now(), randomMark: () => randomUUID().slice(-12), breathe };
 
+/** Books as another tab has left them on disk. They write and send nothing. */
+export async function readBooks(userId: string, vault: Vault): Promise<BooksEngine> {
+  const engine = new BooksEngine({ userId, vault, remote: remoteOver(api), host });
+  engine.abandon();
+  await engine.loaded;
+  return engine;
+}
+
 /** An engine that is wired to the device: it syncs by itself and feeds the screens until it is stopped. */
 export class RunningBooks {
   readonly engine: BooksEngine;

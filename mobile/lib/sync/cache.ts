@@ -57,6 +57,8 @@ export async function clearCache(storage: Pick<Vault, "keys" | "remove">): Promi
   await storage.remove((await storage.keys()).filter(isCacheKey));
 }
 
+const isStep = ({ area }: ListAddress) => area === "journal";
+
 /** Without its manifest, a cache is read from every whole shard, and squared with the server from the start. */
 function salvagedManifest(lists: readonly ListAddress[], mustResend: boolean): Manifest {
   const shards = lists.filter(({ area }) => area === "shard").map((shard) => ({ ...shard, unsorted: 0 }));
@@ -75,7 +77,7 @@ export class Cache {
   ) {}
 
   /** Removes what another user left. Throws `NewerFormatError` before it touches anything. */
-  async open(): Promise<{ manifest: Manifest; journal: ListAddress[] }> {
+  async open(): Promise<{ manifest: Manifest; journal: ListAddress[]; lastStep: number }> {
     const keys = (await this.vault.keys()).filter(isCacheKey);
     if (keys.some(isOfNewerFormat)) throw new NewerFormatError();
     await this.remove(keys.filter((key) => !belongsTo(this.userId, key)));
@@ -85,8 +87,11 @@ export class Cache {
     const text = await this.vault.get(manifestKey(this.userId));
     const wasFolded = ownKeys.some((key) => addressOf(key)?.area !== "journal");
     const manifest = text === undefined ? salvagedManifest(lists, wasFolded) : (JSON.parse(text) as Manifest);
-    this.lastSerial = ownKeys.reduce((last, key) => Math.max(last, addressOf(key)?.serial ?? 0), manifest.folded);
-    return { manifest, journal: lists.filter(({ area }) => area === "journal") };
+    const addresses = ownKeys.flatMap((key) => addressOf(key) ?? []);
+    const lastOf = (some: ListAddress[]) => some.reduce((last, { serial }) => Math.max(last, serial), manifest.folded);
+    this.lastSerial = lastOf(addresses);
+    // A step that was cut short counts as the last too, so that the next fold sweeps it away.
+    return { manifest, journal: lists.filter(isStep), lastStep: lastOf(addresses.filter(isStep)) };
   }
 
   /** Hands over each part as it opens. Resolves with whether every part did. */

@@ -75,10 +75,9 @@ export class Recorder {
 
   /** Until every shard is in, a record that is not in memory may still exist. */
   private knowsAllOf<Item>({ items, addressOf }: Plan<Item>): boolean {
-    const { isLoaded, ledger } = this.replica;
-    const isKnown = (address: RecordAddress) =>
-      isInBaseShard(address.type) ? ledger.view.books() : ledger.shown(address)?.data;
-    return isLoaded || items.every((item) => isKnown(addressOf(item)));
+    const { isLoaded, isCurrent, ledger } = this.replica;
+    const isKnown = (address: RecordAddress) => isInBaseShard(address.type) || ledger.shown(address)?.data;
+    return isLoaded || (isCurrent && items.every((item) => isKnown(addressOf(item))));
   }
 
   private prepareAtOnce<Item>(plan: Plan<Item>, report: (share: number) => void) {

@@ -6,12 +6,16 @@ import { Outbox, type Refusal } from "./outbox";
 import { BASE_SHARD, inLoadingOrder, isUnsorted, REFUSED_SHARD } from "./shards";
 import { Turns } from "./turns";
 
+type ChangedShards = Map<string, readonly (Version | Refusal)[]>;
+
 /** This device's copy of the books: in memory, and on disk as shards plus the journal of steps since. */
 export class Replica {
   readonly ledger = new Ledger();
   readonly outbox = new Outbox();
   /** They reach the disk with the next fold, together with the rows that they stand for. */
   marks: Marks = FIRST_MARKS;
+  /** The base shard and the steps since the last fold are in memory, so whatever is there is up to date. */
+  isCurrent = false;
   /** Every shard and the whole queue are in memory. */
   isLoaded = false;
 
@@ -19,6 +23,8 @@ export class Replica {
   private storedRefusals = this.outbox.refused();
   private unloaded: ShardEntry[] = [];
   private lastStep = 0;
+  /** True at the start, since the last run may have been cut short. */
+  private mayHaveLitter = true;
   private readonly appending = new Turns();
   private readonly folding = new Turns();
 
@@ -26,15 +32,16 @@ export class Replica {
 
   /** Calls `onShowable` once the newest month is in, and again each time that the months loaded have doubled. */
   async load(onShowable: () => void): Promise<void> {
-    const { manifest, journal } = await this.cache.open();
+    const { manifest, journal, lastStep } = await this.cache.open();
     const { shards, folded, queueHead } = manifest;
     this.stored = manifest;
     this.marks = manifest.marks;
-    this.lastStep = Math.max(folded, journal.at(-1)?.serial ?? 0);
+    this.lastStep = lastStep;
     this.unloaded = inLoadingOrder(shards.filter(({ name }) => name !== BASE_SHARD));
 
     for (const shard of shards) if (shard.name === BASE_SHARD) await this.loadShard(shard);
     for (const step of journal) if (step.serial > folded) await this.loadStep(step, manifest);
+    this.isCurrent = true;
     for (const [index, shard] of [...this.unloaded].entries()) {
       await this.loadShard(shard);
       this.unloaded.shift();
@@ -113,34 +120,35 @@ export class Replica {
   private async writeFold(): Promise<void> {
     if (!this.isLoaded || !this.stored) return;
     const { stored, marks, lastStep: folded } = this;
-    const changed: Map<string, readonly (Version | Refusal)[]> = this.ledger.takeChangedShards();
+    const changed: ChangedShards = this.ledger.takeChangedShards();
     const refusals = this.outbox.refused();
     if (refusals !== this.storedRefusals || changed.has(REFUSED_SHARD)) changed.set(REFUSED_SHARD, refusals);
     const queueHead = this.outbox.head() ?? { step: folded + 1, sent: 0 };
     const queuedSteps = this.outbox.serials();
     const next = { ...stored, folded, queueHead, marks };
-    if (changed.size === 0 && JSON.stringify(next) === JSON.stringify(stored)) return;
+    if (changed.size > 0 || JSON.stringify(next) !== JSON.stringify(stored)) {
+      this.mayHaveLitter = true;
+      this.stored = await this.writeChanged(changed, next);
+      this.storedRefusals = refusals;
+    }
+    if (this.mayHaveLitter) await this.cache.sweep(this.stored, queuedSteps);
+    this.mayHaveLitter = false;
+  }
 
+  private async writeChanged(changed: ChangedShards, next: Manifest): Promise<Manifest> {
     const written: ShardEntry[] = [];
     try {
-      await this.writeShards(changed, written);
-      const manifest = { ...next, shards: [...stored.shards.filter(({ name }) => !changed.has(name)), ...written] };
+      for (const [name, items] of changed) {
+        const unsorted = items.filter((item) => "life" in item && isUnsorted(item)).length;
+        if (items.length > 0) written.push({ ...(await this.cache.write("shard", name, items)), unsorted });
+      }
+      const manifest = { ...next, shards: [...next.shards.filter(({ name }) => !changed.has(name)), ...written] };
       await this.cache.writeManifest(manifest);
-      this.stored = manifest;
-      this.storedRefusals = refusals;
+      return manifest;
     } catch (fault) {
       for (const name of changed.keys()) this.ledger.markChanged(name);
       await this.cache.discard(written);
       throw fault;
-    }
-    await this.cache.sweep(this.stored, queuedSteps);
-  }
-
-  private async writeShards(shards: Map<string, readonly (Version | Refusal)[]>, written: ShardEntry[]): Promise<void> {
-    for (const [name, items] of shards) {
-      if (items.length === 0) continue;
-      const unsorted = items.filter((item) => "life" in item && isUnsorted(item)).length;
-      written.push({ ...(await this.cache.write("shard", name, items)), unsorted });
     }
   }
 }

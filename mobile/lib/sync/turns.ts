@@ -1,10 +1,14 @@
+// Not `instanceof`, which fails where the global Promise is a polyfill.
+const isPending = <Result>(result: Result | Promise<Result>): result is Promise<Result> =>
+  typeof result === "object" && result !== null && "then" in result;
+
 /** Runs tasks one at a time, in order. A task starts at once, in the caller's own tick, when none is running. */
 export class Turns {
   private last: Promise<unknown> | undefined;
 
   take<Result>(task: () => Result | Promise<Result>): Result | Promise<Result> {
     const result = this.last ? this.last.then(task) : task();
-    if (result instanceof Promise) {
+    if (isPending(result)) {
       const release = () => {
         if (this.last === finished) this.last = undefined;
       };
