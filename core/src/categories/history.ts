@@ -11,11 +11,11 @@ export interface LastChoice {
   readonly categoryId: string | null;
   readonly businessUsePct: number;
   readonly taxChoice: TaxChoice | null;
-  /** How many of the merchant's latest transactions in a row were sorted this way, counted up to 20. */
+  /** How many of the merchant's latest transactions in a row were sorted this way, counted up to 50. */
   readonly timesRunning: number;
 }
 
-const MAX_TIMES_RUNNING = 20;
+const MAX_TIMES_RUNNING = 50;
 const CLUE_LETTERS = 5;
 
 const isChoice = ({ classification, categoryId, parts }: Transaction) =>

@@ -47,7 +47,7 @@ function shopKey(name: string, { verdict, end = 0 }: Recognized): string {
 
 function identify(description: string, payee: Payee, recognized: Recognized): Merchant {
   if (recognized.chain) return { key: lettersOf(recognized.chain.name), name: recognized.chain.name };
-  if (payee.isETransfer) {
+  if (payee.kind === "e-transfer") {
     return { key: `etransfer:${lettersOf(payee.name)}`, name: `${E_TRANSFER_NAME} ${tidy(payee.name)}`.trim() };
   }
   const name = tidy(payee.name) || description.trim() || "?";

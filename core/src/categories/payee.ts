@@ -6,6 +6,8 @@ import {
   E_TRANSFER,
   E_TRANSFER_WORDS,
   PROCESSOR,
+  RBC_REFERENCE,
+  CARD_BILL,
   TRAILING_WORDS,
 } from "./data/bank-wording";
 import { CITIES, REGION_CODES } from "./data/places";
@@ -19,7 +21,7 @@ export interface Payee {
   readonly name: string;
   /** In lower case: "sq", "tst". */
   readonly processor: string | undefined;
-  readonly isETransfer: boolean;
+  readonly kind: "e-transfer" | "card-bill" | "other";
 }
 
 const setOf = (list: string) => new Set(entriesOf(list).map(lettersOf));
@@ -71,16 +73,21 @@ function shopName(text: string): string {
   return words.join(" ").replace(/\.(?:com|ca|net|io)(?![a-z]).*|[\s.,:;/-]+$/i, "");
 }
 
+const isUnpronounceable = (word: string) => /[^AEUY]{4}|Q[^U]/.test(word) || !/[AEUY].*[AEUY]/.test(word);
+
 function personName(text: string): string {
-  const isReference = (word: string) => /\d|\*|^CA[a-zA-Z]{6}$/.test(word) && !/^CA[A-Z]{6}$|@/.test(word);
+  const isReference = (word: string) => /\d|\*|^CA.*[a-z].*[A-Z]/.test(word) && !word.includes("@");
   const isWording = (word = "") => word.split("-").every((part) => !part || eTransferWords.has(lettersOf(part)));
   const words = text
-    .replace(/(?<=envoy[ée]|interac) [aà] /i, " ")
+    .replace(/(envoy[ée]|interac) [aà] /i, "$1 ")
     .split(/[\s:;,/()®]+/)
     .filter((word) => word && !isReference(word));
   while (words.length > 0 && isWording(words[0])) words.shift();
   // A last initial is part of the name.
   while (words.length > 0 && isWording(words.at(-1)) && !/^[a-z]$/i.test(words.at(-1) ?? "")) words.pop();
+  const reference = RBC_REFERENCE.exec(text)?.slice(1).find(Boolean);
+  // After one word it may be a surname.
+  if (reference && (words.length !== 2 || isUnpronounceable(reference))) words.pop();
   return words.join(" ");
 }
 
@@ -88,10 +95,15 @@ export function payeeOf(description: string): Payee {
   const whole = description.trim();
   const unchannelled = withoutChannel(whole);
   const folded = foldText(whole);
-  if (E_TRANSFER.test(folded) && !/\b(?:fees?|frais|charge)\b/.test(folded)) {
-    return { text: unchannelled, name: personName(unchannelled), processor: undefined, isETransfer: true };
+  if (E_TRANSFER.test(folded) && !/\b(?:fees?|frais|charge|s\/c)\b/.test(folded)) {
+    return { text: unchannelled, name: personName(unchannelled), processor: undefined, kind: "e-transfer" };
   }
   const mark = PROCESSOR.exec(unchannelled);
   const text = unchannelled.slice(mark?.[0].length ?? 0) || unchannelled;
-  return { text, name: shopName(text), processor: (mark?.[1] ?? mark?.[2])?.toLowerCase(), isETransfer: false };
+  return {
+    text,
+    name: shopName(text),
+    processor: (mark?.[1] ?? mark?.[2])?.toLowerCase(),
+    kind: CARD_BILL.test(folded) ? "card-bill" : "other",
+  };
 }

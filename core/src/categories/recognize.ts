@@ -56,7 +56,7 @@ export interface Recognized {
 }
 
 function finderFor(payee: Payee) {
-  const run = runOf(payee.isETransfer ? payee.name : payee.text);
+  const run = runOf(payee.kind === "e-transfer" ? payee.name : payee.text);
   const name = lettersOf(payee.name);
   const nameStart = Math.max(run.letters.indexOf(name), 0);
   const nameEnd = nameStart + name.length;
@@ -78,21 +78,24 @@ function finderFor(payee: Payee) {
   return { nameStart, find };
 }
 
-function verdictInsideWords({ name, processor, isETransfer }: Payee): Verdict | undefined {
+function verdictInsideWords({ name, processor, kind }: Payee): Verdict | undefined {
   if (processor === RESTAURANT_PROCESSOR) return "meals";
   const folded = foldText(name);
-  return isETransfer ? undefined : INSIDE_WORDS.find(([pattern]) => pattern.test(folded))?.[1];
+  return kind === "e-transfer" ? undefined : INSIDE_WORDS.find(([pattern]) => pattern.test(folded))?.[1];
 }
 
 /** What the tables make of a payee. */
 export function recognize(payee: Payee): Recognized {
+  if (payee.kind === "card-bill") return { verdict: "transfer" };
   const { nameStart, find } = finderFor(payee);
-  // People share names with chains, so an e-transfer is judged by decisive words alone.
-  const chains = payee.isETransfer ? [] : find(findMerchants);
+  // People share names with chains and with short words, so an e-transfer is judged by long words alone.
+  const isPerson = payee.kind === "e-transfer";
+  const isDistinct = ({ start, end }: Found<Spelling>) => end - start >= DISTINCT_LETTERS;
+  const chains = isPerson ? [] : find(findMerchants);
   const leading = chains.find(({ start }) => start <= nameStart);
-  const chain = leading ?? chains.find(({ start, end }) => end - start >= DISTINCT_LETTERS);
+  const chain = leading ?? chains.find(isDistinct);
   const decisive = find(findDecisiveWords).find(({ start, end }) => !chain || start >= chain.end || end > chain.end);
-  const telltales = decisive || chain || payee.isETransfer ? [] : find(findTelltaleWords);
+  const telltales = decisive || chain ? [] : find(findTelltaleWords).filter((word) => !isPerson || isDistinct(word));
   const found = decisive ?? chain ?? telltales.find((word) => verdictOf(word) === "none") ?? telltales[0];
   if (!found) return { verdict: verdictInsideWords(payee) };
   const verdict = verdictOf(found);
@@ -105,5 +108,5 @@ export function recognize(payee: Payee): Recognized {
 
 /** The category of money that comes in from a platform, a funder or the bank itself. */
 export function payoutVerdict(payee: Payee): Verdict | undefined {
-  return payee.isETransfer ? undefined : finderFor(payee).find(findPayers)[0]?.meaning.listed.verdict;
+  return payee.kind === "e-transfer" ? undefined : finderFor(payee).find(findPayers)[0]?.meaning.listed.verdict;
 }

@@ -1,7 +1,7 @@
 import type { Books } from "../books/books";
 import type { Direction, Transaction } from "../records/transaction";
 import { foldText } from "../text/fold";
-import { type BuiltInCategoryId, categoriesById } from "./catalogue";
+import { BUILT_IN_CATEGORIES, type BuiltInCategoryId, categoriesById } from "./catalogue";
 import { type LastChoice, lastChoiceFor } from "./history";
 import { readingOf } from "./merchant";
 import { payoutVerdict } from "./recognize";
@@ -11,7 +11,8 @@ import { hasOtherLeg } from "./transfers";
 export type Subject = Pick<Transaction, "description" | "direction" | "amountCents"> &
   Partial<Pick<Transaction, "date" | "id" | "accountId">>;
 
-export interface Suggestion extends Omit<LastChoice, "timesRunning"> {
+/** `timesRunning` is 0 unless the reason is the user's history. */
+export interface Suggestion extends LastChoice {
   readonly reason: "history" | "transfer" | "merchant";
 }
 
@@ -23,12 +24,10 @@ function incomingVerdict(description: string, isOnCard: boolean) {
   const isRefund = isOnCard || REFUND_WORDING.test(foldText(description));
   const payout = isRefund ? undefined : payoutVerdict(payee);
   if (payout) return payout;
-  const goesBothWays = categoriesById(NO_OWN_CATEGORIES).get(verdict ?? "")?.kind !== "expense";
+  const goesBothWays = BUILT_IN_CATEGORIES.some(({ id, kind }) => id === verdict && kind === "either");
   // A café that pays its designer is a client, not a refund.
   return isRefund || chain || payee.processor || goesBothWays ? verdict : undefined;
 }
-
-const NO_OWN_CATEGORIES: Books["categories"] = [];
 
 /** The category that a description points to, with no history. */
 export function suggestCategory(
@@ -43,8 +42,7 @@ export function suggestCategory(
 function fromHistory(books: Books, subject: Subject): Suggestion | null {
   const last = lastChoiceFor(books, subject);
   if (!last || categoriesById(books.categories).get(last.categoryId ?? "")?.own?.hidden) return null;
-  const { timesRunning, ...choice } = last;
-  return { ...choice, reason: "history" };
+  return { ...last, reason: "history" };
 }
 
 /** The user's own history first, then a matching transfer, then the tables. It only ever suggests. */
@@ -54,7 +52,7 @@ export function suggestFor(books: Books, subject: Subject): Suggestion | null {
   const remembered = fromHistory(books, subject);
   if (remembered) return remembered;
 
-  const fresh = { classification: "business", businessUsePct: 100, taxChoice: null } as const;
+  const fresh = { classification: "business", businessUsePct: 100, taxChoice: null, timesRunning: 0 } as const;
   if (date && accountId && hasOtherLeg(books, { ...subject, date, accountId })) {
     return { ...fresh, categoryId: "transfer", reason: "transfer" };
   }

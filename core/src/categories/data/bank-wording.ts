@@ -5,13 +5,13 @@ export const CHANNEL = new RegExp(
   `^(?:${anyOf(String.raw`
     (?:contactless |online |visa debit |interac |debit card |debit |idp |pos |retail |c-idp )+(?:purchase|refund|return|purchase refund|correction|reversal)
     point of sale(?: - (?:interac|visa debit))?(?: (?:visa debit|intl visa deb|int visa deb|retail purchase|purchase|refund|withdrawal|deposit))*
-    (?:[afo]?pos|idp)(?: merchandise| merchandise ret| return)?
+    (?:[afgio]?pos|idp)(?: merchandise| merchandise ret| return)?
     pre-?auth(?:orized|orised)?(?: (?:debit|payment|credit|withdrawal))?(?: to| from)?
-    (?:(?:internet|online|telephone|mobile|web) )?(?:banking )?bill ?(?:payment|pay|pmt|pymt)(?: to| online)?
+    (?:(?:internet|online|telephone|mobile|web) )?(?:banking )?bill ?(?:payment|pay|pmt|pymt)(?: to| online| reversal)?
     (?:online|telephone|mobile) banking payment
     electronic funds transfer(?: (?:preauthorized debit|deposit|pay|credit|debit))?
     (?:eft|direct) (?:withdrawal|deposit|debit|credit)(?: to| from)?
-    misc(?:ellaneous)? payment|recurring (?:payment|purchase|charge)|(?:apple|google) pay(?= )|pa[dp](?= )
+    misc(?:ellaneous)? payments?|utility bill (?:pmt|payment)|recurring (?:payment|purchase|charge)|(?:apple|google) pay(?= )|pa[dp](?= )
     (?:cable|electricite|telephone|telecommunications?|services publics)(?= */)
     (?:internet|online) banking(?! (?:fee|transfer|payment))|branch transaction|automated banking machine
     visa debit|purchase(?! interest)|refund|achat(?: par carte| interac)?|remboursement(?= *[-/])
@@ -21,8 +21,8 @@ export const CHANNEL = new RegExp(
   `)})(?![a-z])(?:[\\s:/-]+(?:\\d{4,}(?![\\w-])|(?=\\w*\\d{6})\\w+))?[\\s:/-]*`,
 );
 
-/** BMO's two-letter code, and TD's reference before a bill. */
-export const CHANNEL_CODE = /^(?:\[[a-z]{2}\]|[a-z]{2}\d{3} (?=tfr))\s*/;
+/** BMO's two-letter code, TD's reference before a transfer, and Scotiabank's mark for its app or site. */
+export const CHANNEL_CODE = /^(?:\[[a-z]{2}\]|[a-z]{2}\d{3} (?=tfr)|(?:mb|pc)-(?!email|transfer|financ|master))\s*/;
 
 export const E_TRANSFER = new RegExp(
   `(?:^|[^a-z])(?:${anyOf(String.raw`
@@ -30,11 +30,19 @@ export const E_TRANSFER = new RegExp(
   `)})(?![a-z])`,
 );
 
+/** RBC ends an e-transfer with a reference, which can be all letters but never holds an I or an O. */
+export const RBC_REFERENCE =
+  /^E-TRANSFER (?:(?:SENT|CANCEL|REQUEST FULFILLED).* ([A-HJ-NP-Z]{6})|(?:RECEIVED|- AUTODEPOSIT).* (CA[A-HJ-NP-Z]{6}))$/;
+
+/** A bill payment to a credit card, whoever issued it. */
+export const CARD_BILL =
+  /^(?!.*(?:visa deb|\bfee))(?=.*\b(?:payment|paiement|pmt|pymt|bpy|fund tr)\b).*\b(?:visa|master ?ca?r?d|m\/?c|amex|credit card)\b/;
+
 /** The words around a person's name on an e-transfer. */
 export const E_TRANSFER_WORDS = `
 interac, e, transfer, transfers, etransfer, tfr, etfr, trf, trfs, etrnsfr, email, mail, money, send, sent, receive,
 received, recvd, ad, autodeposit, auto, deposit, withdrawal, request, fulfilled, to, from, in, out, internet, online,
-banking, mobile, debit, credit, memo, free, virement, vir, envoye, recu, de, mb, pc, depot, retrait, ref, epayment, epay, funds`;
+banking, mobile, debit, credit, memo, free, virement, vir, envoye, recu, de, mb, pc, depot, retrait, ref, epayment, epay, cancel, funds`;
 
 /** Card processors that put their own mark before the shop's name. */
 export const PROCESSOR =
@@ -50,6 +58,6 @@ export const COMMON_LEAD =
 
 /** Descriptions that say only how money moved, so that two of them need not be the same payee. */
 export const NOBODY = `
-e-Transfer, cheque, chq, check, deposit, depot, mobile deposit, mobile cheque deposit, atm deposit, abm deposit,
+e-Transfer, e-Transfer One-Time Contact, cheque withdrawal, cheque image deposit, td atm w/d, td atm dep, non-td atm w/d, depot mobile, retrait au ga, cheque, chq, check, deposit, depot, mobile deposit, mobile cheque deposit, atm deposit, abm deposit,
 withdrawal, retrait, atm withdrawal, abm withdrawal, cash withdrawal, purchase, achat, pos purchase, refund,
 bill payment, misc payment, direct deposit, debit memo, credit memo, wire transfer, paypal, invoice, facture`;

@@ -4,7 +4,7 @@ import type { NameTable } from "./table";
 export const SELLS_EVERYTHING: NameTable = {
   none: `
 Amazon|amzn|amz, Walmart|wal mart|wm supercenter, Costco, Canadian Tire|cdn tire|ct store, Dollarama, Dollar Tree, Giant Tiger|tigre geant, ~Target, eBay, Etsy, AliExpress, Alibaba, Temu, Shein,
-Best Buy, The Source, ~Apple|apple com|apple store|itunes, Google Play, IKEA, Wayfair, Structube, JYSK, Leon's, The Brick, Sleep Country, Hudson's Bay|the bay|la baie, Simons, Winners, HomeSense, Marshalls,
+Best Buy, The Source, ~Apple|apple com|apple store|itunes, Google Play|google, IKEA, Wayfair, Structube, JYSK, Leon's, The Brick, Sleep Country, Hudson's Bay|the bay|la baie, Simons, Winners, HomeSense, Marshalls,
 Home Depot, RONA, Lowe's, Home Hardware, Réno-Dépôt, Canac, BMR, Patrick Morin, Kent Building, Peavey Mart, Michaels, ~Indigo|indigo books, Chapters, Renaud-Bray, Archambault, Long & McQuade,
 Shoppers Drug Mart|shoppers drug|~sdm, Pharmaprix, Rexall, Jean Coutu, Uniprix, Familiprix, Brunet, London Drugs, Pharmasave, Lawtons,
 Loblaws|loblaw, No Frills, Real Canadian Superstore|real cdn|rcss|superstore, Atlantic Superstore, Zehrs, Fortinos, Provigo, Maxi, Valu-mart, Your Independent Grocer, Wholesale Club, Sobeys, Safeway, FreshCo, IGA,

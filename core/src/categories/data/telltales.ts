@@ -13,7 +13,7 @@ eatery, diner, grill, grille, steakhouse, shawarma, burger, burgers, ramen, taqu
   "vehicle-insurance": `auto insurance, auto ins, car insurance, assurance auto`,
   "home-insurance": `home insurance, tenant insurance, condo insurance, assurance habitation`,
   "bank-fees": `
-monthly fee, monthly account fee, monthly plan fee, monthly plan, account fee, acct fee, plan fee, annual fee, service charge, service charges, serv chg, bank fee, bank fees, bank charge, banking fee,
+monthly fee, monthly account fee, monthly plan fee, monthly plan, account fee, acct fee, plan fee, annual fee, service charge, service charges, serv chg, stop payment, bank fee, bank fees, bank charge, banking fee,
 transaction fee, transfer fee, tfr fee, trf fee, interac fee, atm fee, abm fee, withdrawal fee, network fee, nsf, overdraft fee, overdraft protection, od protection, overdraft handling, overlimit, over limit fee,
 cash advance fee, cash adv fee, statement fee, paper stmt, wire fee, draft fee, conversion fee, fx fee, foreign exchange fee, card fee, merchant fee, processing fee, stripe fee, square fee, paypal fee,
 membership fee installment, performance plan, premium plan, practical plan, ~plus plan, passbook fee, chq fee, cheque fee, deposit fee, item fee, dishonoured, cheque order, chq order, bal rebate, fee rebate, ~fee, ~fees, ~frais,
@@ -24,7 +24,7 @@ frais dinteret, frais dinterets, frais de credit, interet sur, interets sur`,
   "home-mortgage-interest": `mortgage interest, interets hypothecaires`,
   transfer: `
 payment thank you, payment received, thank you for your payment, paiement merci, paiement recu, votre paiement, paiement caisse, pre authorized payment thank, automatic payment, autopay payment,
-credit card payment, credit card pmt, credit card pay, crd card, card payment, cc payment, visa payment, mastercard payment, paiement carte, paiement de carte, credit card loc pay, ~credit card, ~payment, ~paiement,
+mastercard, mastercd, inter fi fund, find save, auto transfer, credit card payment, credit card pmt, credit card pay, crd card, card payment, cc payment, visa payment, mastercard payment, paiement carte, paiement de carte, credit card loc pay, ~credit card, ~payment, ~paiement,
 tfr to, tfr fr, ssv to, ssv from, pts to, pts frm, pts from, payment merci, pymt thank you, internet deposit from, internet withdrawal to, transfer to account, transfer from account, money transfer out of the account, money transfer into the account, trsf, internet transfer, online transfer, online banking transfer, account transfer, funds transfer, transfer between, transfer to savings, transfer from savings, transfer to chequing, transfer from chequing,
 transfer to credit, www transfer, www tfr, mb transfer, pc transfer, customer transfer, br to br, balance transfer, ~transfer, ~transfer in, ~transfer out, ~virement, virement entre folios, virement acces d`,
   "sales-tax-payment": `gst, hst, gst hst, tps tvq, tvq, qst, gst p, sales tax, cra gst, cra hst, canada revenue gst`,
@@ -32,14 +32,14 @@ transfer to credit, www transfer, www tfr, mb transfer, pc transfer, customer tr
 income tax, tax instalment, tax installment, tax owing, tax amount owing, tax return, tax refund, corporation tax, corp tax, txins, txbal, acomptes provisionnels, impot sur le revenu`,
   "home-property-tax": `property tax, property taxes, prop tax, taxes municipales, taxe municipale, taxe scolaire, taxes scolaires, impot foncier`,
   "not-deductible": `parking ticket, parking tickets, parking fine, parking violation, parking infraction, parking tag, traffic ticket, speeding ticket, provincial offences, contravention, cour municipale`,
-  none: `life insurance, life ins, assurance vie, pet insurance, gst gst, gst credit, hst credit, interest paid, interest earned, interest received, deposit interest, gift card, interest credit, bonus interest, interet sur et`,
+  none: `payroll deposit, life insurance, life ins, life in, assurance vie, pet insurance, gst gst, gst credit, hst credit, interest paid, interest earned, interest received, deposit interest, gift card, interest credit, bonus interest, interet sur et`,
 };
 
 /** Words that count when no chain is named. The first in the description wins, but `none` beats all: "THAI MASSAGE". */
 export const TELLTALE_WORDS: NameTable = {
   meals: `
 rest, resta, restaura, rstr, caf, cof, coff, coffe, piz, pizz, sush, shawa, shawar, shawarm, bistr, kitch, kitche, cuisi, cuisin, gril, burg, burge, nood, noodl, chick, chicke, japane, japanes, vietna, boulang, patiss,
-food and beverage, food beverage, cookhouse, flatbread, ale house, beer hall, beerhouse, biergarten, wine bar, sports bar, pocha, bingsu, chimac, paratha, parantha, chef, gourmet, foodie, yummy, tasty, spicy, lobster, crab, wrap, shawerma, halal, peri peri, barbq, fried, roast, cheesecake, pretzel, churros, popcorn,
+sub, submarine, wing, jamaica, jamaican, caribbean, indian street, beertown, tteokbokki, food and beverage, food beverage, cookhouse, flatbread, ale house, beer hall, beerhouse, biergarten, wine bar, sports bar, pocha, bingsu, chimac, paratha, parantha, chef, gourmet, foodie, yummy, tasty, spicy, lobster, crab, wrap, shawerma, halal, peri peri, barbq, fried, roast, cheesecake, pretzel, churros, popcorn,
 bar, tavern, taverne, taphouse, tap house, taproom, alehouse, public house, gastropub, brewpub, brewhouse, brewing, brewery, microbrasserie, saloon, lounge, cantina, cantine, casse croute, bouffe,
 kitchen, cuisine, cucina, cocina, dining, eats, buffet, catering, traiteur, deli, delicatessen, bbq, barbecue, barbeque, smokehouse, chophouse, steak, grillades, roadhouse, food truck, street food, fast food, food hall, food services, take out, vending, concession, concessions, snack,
 coffeehouse, roasters, roastery, brulerie, kaffee, tea, teahouse, boba, bubble tea, matcha, chai, juice, juicery, smoothie, bakeshop, bakehouse, boulangerie, patisserie, pastry, bagel, bagels, donut, donuts, doughnuts, beignes, cupcakes,
@@ -72,17 +72,17 @@ llp, law office, law firm, law corp, lawyer, lawyers, barrister, barristers, sol
   rent: `coworking, self storage, mini storage, mini entrepot, office rent, studio rent, studio rental, desk fee`,
   training: `continuing education, continuing studies, formation continue, first aid, webinar`,
   wages: `source deductions, emptx`,
-  loan: `loan payment, loan pmt, loan pymt, versement sur pret`,
+  loan: `~loan, loan payment, loan pmt, loan pymt, versement sur pret`,
   "income-tax-payment": `cra, ccra, canada revenue, receiver general, revenu quebec, agence du revenu`,
   none: `
 supermarket, supermarche, grocery, grocer, epicerie, convenience, depanneur, liquor, pharmacy, pharmacie, dental, dentist, clinic, clinique, medical, physio, massage, salon, barber, nail, nails, lash, brow, beauty, hair,
-flowers, florist, market, supermart, produce, butcher, meats, furniture, cabinets, appliance, kitchen stuff, spa, yoga, fitness, crossfit, bookstore, clothing, jewellery, tattoo, balance protection, rest stop, cannabis, vape, pet, veterinary, church, school, hospital`,
+e juice, ecigs, essence of, flowers, florist, market, supermart, produce, butcher, meats, furniture, cabinets, appliance, kitchen stuff, spa, yoga, fitness, crossfit, bookstore, clothing, jewellery, tattoo, balance protection, rest stop, cannabis, vape, pet, veterinary, church, school, hospital`,
 };
 
 /** The last resort: letters that tell even in the middle of a word, as in "CAFECLUB" or "MRSUSHI". */
 export const INSIDE_WORDS: readonly (readonly [RegExp, Verdict])[] = [
   [
-    /sushi|pizz|coffee|\bcaff?e|cafe\b|burger|\btaco|burrit|shawa?rma|\bresta|bistro|noodle|ramen|donut|poutin|bakery|bbq|\bpokey/,
+    /sushi|pizz|coffee|\bcaff?e|cafe\b|burge|souvl|\btaco|burrit|shawa?rma|\bresta|bistro|noodle|ramen|donut|poutin|bakery|bbq|\bpokey/,
     "meals",
   ],
   [/\bparkin|parking\b|\bpkg\b/, "vehicle-parking"],

@@ -25,7 +25,7 @@ NAPA, PartSource, Lordco, Bumper to Bumper, Carquest, Auto Value, Uni-Select, Ro
 Maaco, Boyd Autobody, Craftsman Collision, CSN Collision, Lebeau Vitres, Duro Vitres, VitroPlus, Apple Auto Glass, NOVUS Glass,
 Crystal Glass, Krown, Rust Check, Antirouille, Ziebart, Mint Smartwash, Bubbles Car, Autolube, Costco Tire`,
   "vehicle-insurance": `ICBC|insurance corporation of b|ins corp of bc, Autopac|manitoba public ins|mpi, SGI, Autoplan, CAA Insurance`,
-  "vehicle-licence": `SAAQ|societe de lassurance auto, ServiceOntario|mto rus|mto tsd|~mto, Access Nova Scotia, Motor Vehicle Registration, DriveTest`,
+  "vehicle-licence": `SAAQ|societe de lassurance auto, ServiceOntario|mto rus|mto tsd|mto e|~mto, Access Nova Scotia, Motor Vehicle Registration, DriveTest`,
   vehicle: `
 407 ETR|etr 407|highway 407, CAA, BCAA, ~AMA|alberta motor, A25|pont a25, A30 Express|autoroute 30, MACPASS|halifax harbour bridge,
 Confederation Bridge, Cobequid Pass, E-ZPass, Peace Bridge, Ambassador Bridge, Blue Water Bridge, TReO`,

@@ -1,0 +1,40 @@
+import { type Books, type MonthOfTransactions, monthsTouching } from "../books/books";
+import { cachedBy } from "../books/cached";
+import { type Day, type DayRange, holdsDay } from "../calendar/day";
+import { portionsOf } from "../records/transaction";
+
+interface Usage {
+  readonly days: Set<Day>;
+  lastChosenAt: string;
+}
+
+const usageIn = cachedBy((month: MonthOfTransactions): ReadonlyMap<string, Usage> => {
+  const byCategory = new Map<string, Usage>();
+  for (const row of month) {
+    for (const { classification, categoryId } of portionsOf(row)) {
+      if (classification !== "business" || !categoryId) continue;
+      const usage = byCategory.get(categoryId) ?? { days: new Set(), lastChosenAt: "" };
+      usage.days.add(row.date);
+      if (row.updatedAt > usage.lastChosenAt) usage.lastChosenAt = row.updatedAt;
+      byCategory.set(categoryId, usage);
+    }
+  }
+  return byCategory;
+});
+
+/** Far enough back for someone who sorts a whole year at tax time. */
+const RECENT_MONTHS = 18;
+
+/** The latest choice first. */
+export function recentCategoryIds(books: Books): string[] {
+  const chosen = [...books.transactionsByMonth.values()]
+    .slice(0, RECENT_MONTHS)
+    .flatMap((month) => [...usageIn(month)]);
+  chosen.sort(([, a], [, b]) => Date.parse(b.lastChosenAt) - Date.parse(a.lastChosenAt));
+  return [...new Set(chosen.map(([id]) => id))];
+}
+
+export function categoryIdsUsed(books: Books, range: DayRange): Set<string> {
+  const used = monthsTouching(books, range).flatMap((month) => [...usageIn(month)]);
+  return new Set(used.filter(([, { days }]) => [...days].some((day) => holdsDay(range, day))).map(([id]) => id));
+}
