@@ -126,8 +126,8 @@ describe("the exports", () => {
     expect(sections.periods.at(-1)).toBe(
       "2026-10-01,2026-12-31,2027-01-31,2027-01-31,closed,10000.00,1300.00,253.50,1046.50,",
     );
-    expect(sections["home 2026"]).toEqual(expect.arrayContaining(["personalPart,900.00", "claim,100.00"]));
-    expect(sections["vehicle 2026"]).toEqual(
+    expect(sections["homeYear 2026"]).toEqual(expect.arrayContaining(["personalPart,900.00", "claim,100.00"]));
+    expect(sections["vehicleYear 2026"]).toEqual(
       expect.arrayContaining(["vehicle,Corolla", "overLimit,435.42", "allVehicles,1064.58"]),
     );
     expect(sections.capital[1]).toBe("2026-11-16,Paper,equipment,2260.00,2000.00,260.00,60,260.00");

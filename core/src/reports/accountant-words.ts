@@ -16,6 +16,7 @@ export type AccountantPhrase =
   | ("qstCollected" | "qstRefund" | "qstNet")
   | ("periods" | "returnDue" | "paymentDue" | "status" | "paidNotFiled" | "changeSinceFiled" | "qstChangeSinceFiled")
   | ("line101" | "line105" | "line108" | "line109")
+  | ("homeYear" | "vehicleYear")
   | ("home" | "vehicle" | "businessArea" | "totalArea" | "m2" | "ft2" | "hoursPerWeek" | "doesNotQualify")
   | ("businessKm" | "logbookKm" | "totalKm" | "sharePct" | "totalCosts" | "personalPart" | "businessPart")
   | ("carriedIn" | "available" | "noLossLimit" | "claim" | "carriedOut" | "allVehicles")

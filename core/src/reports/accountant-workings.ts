@@ -75,7 +75,7 @@ export function workingsRows(books: Books, taxYear: number, { phrase, categoryNa
 
   const { home, vehicle } = yearEndOf(books, taxYear);
   return [
-    ...csvSection(`${phrase("home")} ${taxYear}`, homeRows(home)),
-    ...csvSection(`${phrase("vehicle")} ${taxYear}`, vehicleRows(vehicle)),
+    ...csvSection(`${phrase("homeYear")} ${taxYear}`, homeRows(home)),
+    ...csvSection(`${phrase("vehicleYear")} ${taxYear}`, vehicleRows(vehicle)),
   ];
 }

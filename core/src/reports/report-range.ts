@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { type DayRange, plusMonths } from "../calendar/day";
+import type { Books } from "../books/books";
+import { type Day, type DayRange, plusMonths } from "../calendar/day";
 import { type FiscalStart, taxYearOf, taxYearRange } from "../calendar/fiscal-year";
 import { calendarDay } from "../records/fields";
 
@@ -22,4 +23,14 @@ export function wholeTaxYear(range: DayRange, fiscalStart: FiscalStart): number 
 export function taxYearsTouching({ start, end }: DayRange, fiscalStart: FiscalStart): number[] {
   const first = taxYearOf(start, fiscalStart);
   return Array.from({ length: taxYearOf(end, fiscalStart) - first + 1 }, (_, index) => first + index);
+}
+
+/** The tax years to choose from, newest first: this one, the last, and any earlier that the books reach. */
+export function reportYears({ business, transactionsByMonth }: Books, today: Day): number[] {
+  const lastYear = plusMonths(today, -12);
+  const oldest = [...transactionsByMonth.values()].pop()?.slice(-1)[0]?.date ?? today;
+  return taxYearsTouching(
+    { start: oldest < lastYear ? oldest : lastYear, end: today },
+    business.fiscalYearStart,
+  ).reverse();
 }

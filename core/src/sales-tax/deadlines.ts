@@ -33,9 +33,19 @@ export function openDeadlines(period: FilingPeriod, today: Day): Deadline[] {
 }
 
 /** Nothing in the books falls in it, as for the periods from before someone began to use the app. */
-export function isBlankPeriod({ stored, figures, taxPaidCents }: FilingPeriod): boolean {
+function isBlankPeriod({ stored, figures, taxPaidCents }: FilingPeriod): boolean {
   const { salesCents, collectedCents, itcCents, qst } = figures;
   return !stored && ![salesCents, collectedCents, itcCents, taxPaidCents, qst?.refundCents].some(Boolean);
+}
+
+export type PeriodStanding = "blank" | "late" | "toFile" | "toPay" | "filed" | "paid";
+
+/** Where an ended period stands, in one word. A blank one may have been filed elsewhere, so it is never called late. */
+export function periodStanding(period: FilingPeriod, today: Day): PeriodStanding {
+  const deadlines = openDeadlines(period, today);
+  if (!deadlines.length) return period.paidAt ? "paid" : "filed";
+  if (deadlines.some(({ isLate }) => isLate)) return isBlankPeriod(period) ? "blank" : "late";
+  return period.filedAt ? "toPay" : "toFile";
 }
 
 /** The most pressing deadline of the periods that have ended, leaving out blank ones. */

@@ -16,6 +16,8 @@ export interface FilingPeriod extends PeriodSpan {
   readonly id: string;
   readonly status: TaxPeriod["status"];
   readonly hasEnded: boolean;
+  /** Its days on which the business was registered. */
+  readonly countedDays: DayRange;
   readonly filedAt: string | null;
   readonly paidAt: string | null;
   /** What the period stands at: as filed once it is filed, and until then as the books say. */
@@ -75,6 +77,7 @@ function figurePeriod(books: Books, span: PeriodSpan, today: Day): FilingPeriod 
     ...span,
     ...marks,
     id: idOf(span),
+    countedDays: days,
     status: periodStatus(marks),
     figures,
     current,
