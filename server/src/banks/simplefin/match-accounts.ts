@@ -29,12 +29,12 @@ function compareRows(known: Rows, fetched: Rows): { shared: number; compared: nu
  * Zero when they are not known to be one account, and higher the surer it is. Wrongly keeping two apart doubles the
  * books and wrongly joining them mixes two accounts, so rows outrank names in both directions.
  */
-function likeness(known: KnownAccount, fetched: FetchedAccount, linkId: string, tokenHash: string): number {
+function likeness(known: KnownAccount, fetched: FetchedAccount, linkId: string | null, tokenHash: string): number {
   const sameSource = known.sourceId === fetched.sourceId;
   if (sameSource && known.tokenHash === tokenHash) return Number.MAX_SAFE_INTEGER;
 
   const { shared, compared } = compareRows(known.rows, fetched.rows);
-  if (shared === 0 && compared >= 2) return 0;
+  if (compared >= 2 && shared * 2 < compared) return 0;
 
   const onThisLink = known.linkId === linkId;
   const bothNumbered = known.mask !== "" && fetched.mask !== "";
@@ -58,22 +58,22 @@ function likeness(known: KnownAccount, fetched: FetchedAccount, linkId: string, 
   );
 }
 
-/** Pairs fetched accounts with known ones, one to one and surest first. */
+/** Pairs fetched accounts, by source id, with known ones: one to one, surest first, and after any pairs in `earlier`. */
 export function matchAccounts(
   candidates: readonly KnownAccount[],
   fetchedAccounts: readonly FetchedAccount[],
-  linkId: string,
-  tokenHash: string,
-): Map<FetchedAccount, KnownAccount> {
+  { linkId, tokenHash }: Pick<KnownAccount, "linkId" | "tokenHash">,
+  earlier: ReadonlyMap<string, KnownAccount> = new Map(),
+): Map<string, KnownAccount> {
   const pairs = fetchedAccounts
     .flatMap((fetched) =>
       candidates.map((known) => ({ fetched, known, score: likeness(known, fetched, linkId, tokenHash) })),
     )
     .filter(({ score }) => score > 0)
     .sort((a, b) => b.score - a.score);
-  const matches = new Map<FetchedAccount, KnownAccount>();
+  const matches = new Map(earlier);
   for (const { fetched, known } of pairs) {
-    if (!matches.has(fetched) && ![...matches.values()].includes(known)) matches.set(fetched, known);
+    if (!matches.has(fetched.sourceId) && ![...matches.values()].includes(known)) matches.set(fetched.sourceId, known);
   }
   return matches;
 }

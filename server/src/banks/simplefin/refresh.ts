@@ -59,7 +59,14 @@ async function fetchWindow(handle: LinkHandle, days: DayRange, ration?: number):
     // It was relinked meanwhile, and this answer speaks of the old access.
     if (feedOf(link).tokenHash !== feed.tokenHash) return "postponed";
     if (!set) return "needs_reauth";
-    for (const [fetched, known] of matchAccounts(accountsOf(state, link.id), set.accounts, link.id, feed.tokenHash)) {
+    const matches = matchAccounts(accountsOf(state, link.id), set.accounts, {
+      linkId: link.id,
+      tokenHash: feed.tokenHash,
+    });
+    for (const fetched of set.accounts) {
+      const known = matches.get(fetched.sourceId);
+      // An account that is new at the aggregator joins when the user relinks.
+      if (!known) continue;
       followSource(known, fetched, feed.tokenHash);
       takeRows(known, fetched.rows, utcDay(handle.now()));
     }
