@@ -16,19 +16,18 @@ export const headline = (page: Page) => page.getByTestId("headline").filter({ vi
 /** A row of workings, by its label and figure: `working(page, "Net owed: $30.00")`. */
 export const working = field;
 
+const place = (page: Page, name: string | RegExp) =>
+  page.getByRole("tab", exactly(name)).or(page.getByRole("link", exactly(name)));
+
 /** Opens a tab on a phone, or a sidebar entry on a wide screen. */
-export const goTo = (page: Page, name: string) =>
-  page
-    .getByRole("tab", exactly(name))
-    .or(page.getByRole("link", exactly(name)))
-    .click();
+export const goTo = (page: Page, name: string) => place(page, name).click();
 
 export async function signIn(page: Page, email: string) {
   await page.goto("/");
   await field(page, /^(E-mail|Courriel)$/).fill(email);
   await field(page, /^(Password|Mot de passe)$/).fill(PASSWORD);
   await button(page, /^(Sign in|Se connecter)$/).click();
-  await expect(page.getByRole("heading", { level: 1, name: /^(Inbox|À trier)$/ })).toBeVisible({ timeout: 60_000 });
+  await expect(place(page, /^(Inbox|À trier)$/)).toBeVisible({ timeout: 60_000 });
 }
 
 /** Drags one finger across a row. Playwright has no swipe of its own. */

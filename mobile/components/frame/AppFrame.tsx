@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { useIsWide } from "@/lib/hooks/use-is-wide";
+import { pageLayout } from "./screen-layout";
 import { Sidebar } from "./Sidebar";
 
 /** Everything that a signed-in user with a business sees. */
@@ -10,7 +11,7 @@ export function AppFrame() {
     <View style={styles.frame}>
       {isWide && <Sidebar />}
       <View style={styles.screens}>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenLayout={pageLayout} screenOptions={{ headerShown: false }} />
       </View>
     </View>
   );
