@@ -58,6 +58,12 @@ describe("a logbook", () => {
     expect(numerator * 5n).toBe(denominator * 3n);
   });
 
+  test("that still awaits the year's total warns of the costs not yet claimed", () => {
+    const useRecords = [aUseRecord({ totalQty: 1, businessQty: 0, awaiting: "total" })];
+    const books = booksWith({ useRecords, transactions: [spent("vehicle-fuel", 5000)] });
+    expect(buildReport(books, YEAR).warnings).toMatchObject([{ missing: { kind: "vehicle", unclaimedCents: 5000 } }]);
+  });
+
   test("is capped at the total, with a warning", () => {
     const books = booksWith({ useRecords: [car], trips: trips(11, 100) });
     expect(percentOf(shareOf(car, books.trips))).toBe(100);

@@ -3,7 +3,7 @@ import type { UseKind } from "../records/use-record";
 import { sharedBy } from "./line";
 import { talliesIn, type Tally } from "./tally";
 
-/** Home or vehicle expenses that count at 0% because no record serves them. */
+/** Home or vehicle expenses that count at 0% because no record serves them, or theirs still awaits its kilometres. */
 export interface MissingRecord {
   readonly kind: UseKind;
   readonly taxYear: number;
@@ -16,7 +16,7 @@ export interface MissingRecord {
 export function missingRecordsAmong(tallies: readonly Readonly<Tally>[]): MissingRecord[] {
   const missing = new Map<string, MissingRecord>();
   for (const { category, use, lineCount, amounts } of tallies) {
-    if (!use || use.record || !sharedBy(category)) continue;
+    if (!use || (use.record && !use.record.awaiting) || !sharedBy(category)) continue;
     const { kind, taxYear } = use;
     const soFar = missing.get(kind + taxYear);
     missing.set(kind + taxYear, {

@@ -18,7 +18,16 @@ export type AccountantPhrase =
   | ("line101" | "line105" | "line108" | "line109")
   | ("homeYear" | "vehicleYear")
   | ("home" | "vehicle" | "businessArea" | "totalArea" | "m2" | "ft2" | "hoursPerWeek" | "doesNotQualify")
-  | ("businessKm" | "logbookKm" | "totalKm" | "sharePct" | "totalCosts" | "personalPart" | "businessPart")
+  | (
+      | "businessKm"
+      | "logbookKm"
+      | "totalKm"
+      | "awaitingKm"
+      | "sharePct"
+      | "totalCosts"
+      | "personalPart"
+      | "businessPart"
+    )
   | ("carriedIn" | "available" | "noLossLimit" | "claim" | "carriedOut" | "allVehicles")
   | ("interestLimit" | "leaseLimit" | "allowedPct" | "overLimit" | "provisional")
   | ("capital" | "beforeTax" | "credit")

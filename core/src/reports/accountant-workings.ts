@@ -21,6 +21,7 @@ export function workingsRows(books: Books, taxYear: number, { phrase, categoryNa
   function recordRows({ record, share }: RecordShare): CsvRow[] {
     const isHome = record.kind === "home";
     const unit = isHome ? phrase(record.areaUnit ?? "m2") : null;
+    if (record.awaiting) return [[phrase(record.kind), record.name ?? null, phrase("awaitingKm")]];
     const vehicleKm = record.usesLogbook ? "logbookKm" : "businessKm";
     return [
       [phrase(record.kind), record.name ?? null],

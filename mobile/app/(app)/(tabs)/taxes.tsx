@@ -1,1 +1,1 @@
-export { MoreScreen as default } from "@/components/frame/MoreScreen";
+export { TaxesScreen as default } from "@/components/taxes/TaxesScreen";

@@ -1,0 +1,62 @@
+import { holdsDay } from "@tracker/core/calendar/day";
+import { type FilingPeriod, filingPeriods } from "@tracker/core/sales-tax/periods";
+import { Redirect, useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Notice } from "@/components/ui/Notice";
+import { Screen } from "@/components/ui/Screen";
+import { useToday } from "@/lib/hooks/use-today";
+import { useFormat } from "@/lib/i18n/format";
+import { useBooks, useBooksStatus } from "@/lib/store/books";
+import { differenceWords } from "./difference-words";
+import { MarkButton, MarkButtons } from "./MarkButtons";
+import { PeriodHeadline } from "./PeriodHeadline";
+import { PeriodNotices } from "./PeriodNotices";
+import { ChangesSinceFiling, ReturnLines } from "./ReturnLines";
+import { GstHstWorkings, QstWorkings } from "./TaxWorkings";
+import { WhenLoaded } from "./WhenLoaded";
+
+function PeriodDetail({ period }: { period: FilingPeriod }) {
+  const { t } = useTranslation();
+  const { figures, countedDays, difference } = period;
+  return (
+    <>
+      <View>
+        <PeriodHeadline period={period} />
+        <GstHstWorkings figures={figures} days={countedDays} paid={difference ? undefined : period} />
+      </View>
+      {difference && <Notice text={differenceWords({ period, difference }, "now")} />}
+      <PeriodNotices period={period} />
+      <ReturnLines period={period} />
+      <QstWorkings qst={figures.qst} days={countedDays} />
+      {difference && (
+        <>
+          <ChangesSinceFiling period={period} difference={difference} />
+          <MarkButton period={period} action="refile" />
+        </>
+      )}
+      <AppText variant="small" tone="secondary">
+        {t(period.hasEnded ? "taxes.return.howToFile" : "taxes.return.stillOpen")}
+      </AppText>
+    </>
+  );
+}
+
+/** The filing period that holds the day in the address. */
+export function PeriodScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { day = "" } = useLocalSearchParams<{ day?: string }>();
+  const isComplete = useBooksStatus(({ complete }) => complete);
+  const period = filingPeriods(useBooks(), useToday()).find((candidate) => holdsDay(candidate, day));
+  const canMark = isComplete && period && (period.hasEnded || period.stored);
+  return (
+    <Screen
+      title={period ? format.period(period) : t("common.places.taxes")}
+      footer={canMark && <MarkButtons period={period} canUndo />}
+    >
+      <WhenLoaded>{period ? <PeriodDetail period={period} /> : <Redirect href="/taxes" />}</WhenLoaded>
+    </Screen>
+  );
+}
