@@ -7,7 +7,7 @@ import {
   MAX_STATEMENT_BYTES,
   type RowProblem,
   type SkippedRow,
-  type StatementQuestion,
+  type Statement,
   StatementRefusal,
   type UnreadableRow,
 } from "@tracker/core/statements/statement";
@@ -44,10 +44,10 @@ function spellRow({ line, problem, value }: UnreadableRow): string {
   return `Line ${line}: ${ROW_PROBLEMS[problem]}${value && ` ("${value}")`}.`;
 }
 
-function spellQuestion(question: StatementQuestion): string {
-  return question.about === "dateOrder"
-    ? `Line ${question.line}: the date "${question.value}" is ambiguous, since day and month could be either way round. Choose the order in the app, or write dates as YYYY-MM-DD.`
-    : `Line ${question.example.line}: the signs do not show whether "${question.example.description}" is money in or out. Choose in the app, or head the columns Debit and Credit.`;
+function spellQuestion({ question, doubtfulDate, rows: [row] }: Statement): string {
+  return question === "dateOrder"
+    ? `Line ${doubtfulDate?.line}: the date "${doubtfulDate?.value}" is ambiguous, since day and month could be either way round. Choose the order in the app, or write dates as YYYY-MM-DD.`
+    : `Line ${row?.line}: the signs do not show whether "${row?.description}" is money in or out. Choose in the app, or head the columns Debit and Credit.`;
 }
 
 function spellError(error: unknown): string {
@@ -63,8 +63,9 @@ const spellSkip = (skip: SkippedRow) =>
 function readFile(path: string) {
   try {
     if (statSync(path).size > MAX_STATEMENT_BYTES) throw new StatementRefusal("over_20_mb");
-    const { rows, skipped, question } = openStatement(readFileSync(path))(localDay(new Date()));
-    if (question) return { error: spellQuestion(question) };
+    const statement = openStatement(readFileSync(path))(localDay(new Date()));
+    const { rows, skipped, question } = statement;
+    if (question) return { error: spellQuestion(statement) };
     const unreadable = skipped.find((skip) => skip.reason === "unreadable");
     if (rows.length === 0 && unreadable) return { error: `No row could be read. ${spellRow(unreadable)}` };
     return {

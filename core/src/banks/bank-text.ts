@@ -1,7 +1,6 @@
 import { MAX_DESCRIPTION_LENGTH } from "../records/fields";
 
 const UNDESCRIBED = "—";
-// eslint-disable-next-line no-control-regex
 const GAPS = /[\s\u0000-\u001f\u007f-\u009f\u200b]+/g;
 
 /** A bank's text as one line that fits a description. It is shortened, never refused. */

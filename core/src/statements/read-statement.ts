@@ -13,7 +13,6 @@ export type StatementReader = (today: Day, choices?: ImportChoices) => Statement
 
 const OTHER_FILES: readonly [RegExp, FileProblem][] = [
   [/^\s*%PDF-/, "pdf"],
-  // eslint-disable-next-line no-control-regex
   [/^PK\x03\x04|^\xd0\xcf\x11\xe0|<Workbook|<table/i, "workbook"],
   [/^\x89PNG|^\xff\xd8\xff|^GIF8|^.{4}ftyp/, "picture"],
 ];

@@ -48,10 +48,13 @@ export interface UnreadableRow {
 
 export type SkippedRow = { readonly line: number; readonly reason: RoutineSkip } | UnreadableRow;
 
-/** What the file leaves open. Its rows must not be saved until the user has answered. */
-export type StatementQuestion =
-  | { readonly about: "dateOrder"; readonly line: number; readonly value: string; readonly orders: DateOrder[] }
-  | { readonly about: "signs"; readonly example: StatementRow };
+/** A date that can be read in more than one way, with the day that each order makes of it. */
+export interface DoubtfulDate {
+  readonly line: number;
+  readonly value: string;
+  readonly days: readonly { readonly order: DateOrder; readonly day: Day | undefined }[];
+  readonly readAs: DateOrder;
+}
 
 export interface TableShape {
   readonly columns: readonly { readonly name: string; readonly example: string }[];
@@ -68,7 +71,9 @@ export interface Statement {
   readonly skipped: readonly SkippedRow[];
   /** Whether a positive figure in the file was read as money out. */
   readonly outIsPositive: boolean;
-  readonly question?: StatementQuestion;
+  readonly doubtfulDate?: DoubtfulDate;
+  /** What the file leaves open. Its rows must not be saved until the user has answered. */
+  readonly question?: "dateOrder" | "signs";
   readonly table?: TableShape;
 }
 

@@ -1,10 +1,11 @@
-import { manualAccount, unusedAccountId } from "../../accounts/accounts";
+import { manualAccount, transactionCount, unusedAccountId } from "../../accounts/accounts";
 import { arrive, type ArrivingRow, canArrive, type VersionLookup } from "../../banks/arriving-row";
 import type { Books } from "../../books/books";
 import { autoCreate, type Change, edit } from "../../books/change";
 import type { DayRange } from "../../calendar/day";
 import type { Draft } from "../../records/record-types";
 import type { Transaction } from "../../records/transaction";
+import type { Effect } from "../../sync/step";
 import { isDeleted } from "../../sync/version";
 import type { ImportChoices } from "../choices";
 import type { Statement, StatementAccount } from "../statement";
@@ -103,4 +104,12 @@ function rememberInAccounts(books: Books, { accounts, statement }: ImportPlan, c
 /** `rows` are the plan's, less those that the user left out. */
 export function importChanges(books: Books, plan: ImportPlan, rows: readonly ArrivingRow[], choices: ImportChoices) {
   return [...rememberInAccounts(books, plan, choices), ...rows.map((row) => arrive(books, row, "imported"))];
+}
+
+/** Once an import's rows are undone: its effects on accounts, less the making of one that still holds a row. */
+export function accountEffectsToUndo(books: Books, effects: readonly Effect[]): Effect[] {
+  return effects.filter(({ before, after }) => {
+    const wasThere = before !== undefined && !isDeleted(before);
+    return after.type === "account" && (wasThere || transactionCount(books, after.id) === 0);
+  });
 }

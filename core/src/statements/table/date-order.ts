@@ -1,6 +1,6 @@
 import type { Day } from "../../calendar/day";
 import { DATE_ORDERS, type DateOrder } from "../choices";
-import { type StatementQuestion, StatementRefusal } from "../statement";
+import { type DoubtfulDate, StatementRefusal } from "../statement";
 import type { DateReadings } from "../written-date";
 
 /** A distinct date as the file spells it, with the first row that holds it. */
@@ -35,26 +35,28 @@ function refuseHalfRewritten(settled: readonly DateSpelling[], open: readonly Da
   }
 }
 
-/** The order that fits every date, or else the likeliest one with the question to ask. */
+/** The order that fits every date, or else the likeliest one. */
 export function findDateOrder(
   spellings: readonly DateSpelling[],
   bankIsMonthFirst: boolean,
   chosen: DateOrder | undefined,
-): { order: DateOrder; question?: StatementQuestion } {
+): { order: DateOrder; isSure: boolean; doubtful?: DoubtfulDate } {
   const dates = spellings.filter(({ readings }) => DATE_ORDERS.some((order) => readings[order]));
   const isOpen = ({ readings }: DateSpelling) => distinct(DATE_ORDERS.map((order) => readings[order])) > 1;
   const [open, settled] = [dates.filter(isOpen), dates.filter((date) => !isOpen(date))];
   if (bankIsMonthFirst) refuseHalfRewritten(settled, open);
 
   const fitting = DATE_ORDERS.filter((order) => open.every(({ readings }) => readings[order]));
-  // A remembered choice gives way to a file that can only be read another way.
-  if (chosen && (fitting.length === 0 || fitting.includes(chosen))) return { order: chosen };
   const orders = fitting.length > 0 ? withoutUnlikelyYears(fitting, open) : (["mdy", "dmy"] satisfies DateOrder[]);
-  const [order = "mdy"] = orders;
-  const doubtful = open.find(({ readings }) => distinct(orders.map((each) => readings[each])) > 1);
-  if (!doubtful) return { order };
+  const example = open.find(({ readings }) => distinct(orders.map((each) => readings[each])) > 1);
+  // A remembered choice gives way to a file that can only be read another way.
+  const isAnswered = chosen !== undefined && orders.includes(chosen);
+  const order = isAnswered ? chosen : (orders[0] ?? "mdy");
+  if (!example) return { order, isSure: true };
 
-  const isBanksOwn = bankIsMonthFirst && fitting.includes("mdy") && open.every(({ value }) => value.includes("/"));
-  if (isBanksOwn && !looksDayFirst(open)) return { order: "mdy" };
-  return { order, question: { about: "dateOrder", line: doubtful.line, value: doubtful.value, orders } };
+  const { line, value, readings } = example;
+  const days = orders.map((each) => ({ order: each, day: readings[each] }));
+  const isBanksOwn = bankIsMonthFirst && fitting.includes("mdy") && open.every((date) => date.value.includes("/"));
+  const isSure = isAnswered || (isBanksOwn && order === "mdy" && !looksDayFirst(open));
+  return { order, isSure, doubtful: { line, value, days, readAs: order } };
 }

@@ -1,7 +1,7 @@
 import type { Day } from "../../calendar/day";
 import { acceptEntries, type Entry, isSkipped } from "../accept-row";
 import { ASSIGNABLE_COLUMNS, type ImportChoices } from "../choices";
-import type { Statement, StatementQuestion, TableShape } from "../statement";
+import type { Statement, TableShape } from "../statement";
 import { readDateCell } from "../written-date";
 import { type Columns, firstFilled, type Line } from "./columns";
 import { type DateSpelling, findDateOrder } from "./date-order";
@@ -46,7 +46,8 @@ export function readTable(table: Table, choices: ImportChoices, today: Day): Sta
   const { lines, layout } = table;
   const columns = withChoices(table.columns, choices.columns);
   const spellings = spellingsOf(lines, columns);
-  const dates = findDateOrder([...spellings.values()], layout?.monthFirst ?? false, choices.dateOrder);
+  const isMonthFirst = Boolean(layout?.monthFirst) && columns.date === table.columns.date;
+  const dates = findDateOrder([...spellings.values()], isMonthFirst, choices.dateOrder);
   const entries = readEntries(table, columns, (value) => spellings.get(value)?.readings[dates.order]);
 
   const isPairNamed = !columns.amount && (!table.isGuessed || choices.columns?.out !== undefined);
@@ -58,9 +59,7 @@ export function readTable(table: Table, choices: ImportChoices, today: Day): Sta
       );
   const outIsPositive = choices.outIsPositive ?? signs.outIsPositive;
   const { rows, skipped } = acceptEntries(entries, outIsPositive, today);
-  const [example] = rows;
-  const aboutSigns: StatementQuestion | undefined =
-    example && !signs.isSure && choices.outIsPositive === undefined ? { about: "signs", example } : undefined;
+  const areSignsOpen = rows.length > 0 && !signs.isSure && choices.outIsPositive === undefined;
 
   return {
     format: "csv",
@@ -69,7 +68,8 @@ export function readTable(table: Table, choices: ImportChoices, today: Day): Sta
     rows,
     skipped,
     outIsPositive,
-    question: dates.question ?? aboutSigns,
+    doubtfulDate: dates.doubtful,
+    question: dates.isSure ? (areSignsOpen ? "signs" : undefined) : "dateOrder",
     table: shapeOf(table, columns),
   };
 }
