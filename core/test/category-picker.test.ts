@@ -77,7 +77,9 @@ describe("the user's own categories", () => {
     ["x".repeat(121), "is_over_120_characters"],
     [" CAFE  runs", "is_already_a_category"],
   ])("refuse the name %j", (label, problem) => {
-    expect(ownCategoryFormSchema(["Café runs"]).safeParse({ label }).error.issues[0].message).toBe(problem);
+    expect(ownCategoryFormSchema(["Café runs"]).safeParse({ label, parentId: "meals" }).error.issues[0].message).toBe(
+      problem,
+    );
   });
 
   it("are deleted by moving their transactions, parts, rules and repeats", () => {

@@ -1,3 +1,4 @@
+import { z } from "zod";
 import type { Books } from "../books/books";
 import { type Change, edit, remove } from "../books/change";
 import { type OwnCategory, ownCategorySchema } from "../records/own-category";
@@ -12,6 +13,7 @@ export function ownCategoryFormSchema(takenNames: readonly string[]) {
   const taken = new Set(takenNames.map(comparable));
   return ownCategorySchema
     .pick({ label: true })
+    .extend({ parentId: z.string().min(1, "must_be_chosen") })
     .refine(({ label }) => !taken.has(comparable(label)), { path: ["label"], message: "is_already_a_category" });
 }
 

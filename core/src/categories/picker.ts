@@ -45,7 +45,7 @@ export interface Shortlists {
 /** What the picker offers before the whole list. No category is in two of them. */
 export function shortlistsFor(books: Books, subject: Subject | null): Shortlists {
   const byId = categoriesById(books.categories);
-  const suggestion = subject && suggestFor(books, subject);
+  const suggestion = subject && suggestFor(books, subject, { businessOnly: true });
   const category = byId.get(suggestion?.categoryId ?? "");
   const isInsurer = category?.id === "insurance" && suggestion?.reason === "merchant";
   const homeIds = isInsurer ? SEVERAL_HOMES.find(({ ids }) => ids.includes("insurance"))?.ids : undefined;

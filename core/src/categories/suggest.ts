@@ -45,11 +45,18 @@ function fromHistory(books: Books, subject: Subject): Suggestion | null {
   return { ...last, reason: "history" };
 }
 
-/** The user's own history first, then a matching transfer, then the tables. It only ever suggests. */
-export function suggestFor(books: Books, subject: Subject): Suggestion | null {
+/**
+ * The user's own history first, then a matching transfer, then the tables. It only ever suggests. `businessOnly` is
+ * for when the user has already said Business, and passes over a history of Personal.
+ */
+export function suggestFor(books: Books, subject: Subject, { businessOnly = false } = {}): Suggestion | null {
   const { description, direction, date, accountId } = subject;
   if (!description.trim()) return null;
-  const remembered = fromHistory(books, subject);
+  const recall = (way: Direction) => {
+    const last = fromHistory(books, { ...subject, direction: way });
+    return businessOnly && !last?.categoryId ? null : last;
+  };
+  const remembered = recall(direction);
   if (remembered) return remembered;
 
   const fresh = { classification: "business", businessUsePct: 100, taxChoice: null, timesRunning: 0 } as const;
@@ -61,6 +68,6 @@ export function suggestFor(books: Books, subject: Subject): Suggestion | null {
   // A refund goes back where the user put the purchase.
   const isRefund = direction === "income" && (isOnCard || categoryId === suggestCategory(description));
   const isShop = isOnCard || readingOf(description).chain;
-  const purchase = isRefund && isShop ? fromHistory(books, { ...subject, direction: "expense" }) : null;
+  const purchase = isRefund && isShop ? recall("expense") : null;
   return purchase ?? (categoryId && { ...fresh, categoryId, reason: "merchant" });
 }
