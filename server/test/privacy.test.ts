@@ -106,19 +106,16 @@ describeOnBoth("Privacy", (newDatabase) => {
       await signIn(),
       await signIn("other@example.com"),
     ];
-    // Two users' rows, mixed and edited, make the database move them from page to page.
-    for (let round = 0; round < 12; round += 1) {
-      for (const [client, name] of [
-        [owner, "mine"],
-        [other, "theirs"],
-      ] as const) {
-        const edit = (index) => ({
-          id: `${name}-${(index * 7 + round * 31) % 600}`,
-          note: "n".repeat((index * round) % 300),
-        });
-        const updatedAt = `2027-01-${10 + round}T00:00:00Z`;
-        await client.saveAll(Array.from({ length: 150 }, (_, index) => paper({ ...edit(index), updatedAt })));
-      }
+    // Two users' rows, mixed and edited, make the database move them from page to page and leave copies behind.
+    const clients = Object.entries({ mine: owner, theirs: other });
+    for (let round = 0; round < 300; round += 1) {
+      const [name, client] = clients[round % 2];
+      const edit = (serial) => ({
+        id: `${name}-${(serial * 7_919) % 701}`,
+        note: "n".repeat((serial * 131) % 900),
+        updatedAt: new Date(1_000 + serial).toISOString(),
+      });
+      await client.saveAll(Array.from({ length: 15 }, (_, index) => paper(edit(round * 15 + index))));
     }
     await linkSample(owner);
     await stranger.post("/auth/code", { email: OWNER });

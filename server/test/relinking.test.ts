@@ -104,6 +104,19 @@ describeOnBoth("Relinking through SimpleFIN", (newDatabase) => {
     },
   );
 
+  test("a server that has lost all memory of the bank gives its accounts and rows the same ids", async () => {
+    const [one, another] = [await linked(), await linked()];
+    expect(await another.sync(another.first.linkId)).toEqual(await one.sync(one.first.linkId));
+  });
+
+  test("an account that the aggregator drops is left out, once its last rows have been offered", async () => {
+    const { bank, first, sync, passDays } = await linked();
+    bank.accounts.pop();
+    const listed = [];
+    for (let day = 0; day < 3; day += 1, passDays(1)) listed.push(idsOf(await sync(first.linkId)));
+    expect(listed).toEqual([idsOf(first), idsOf(first), idsOf(first).slice(0, 1)]);
+  });
+
   test("an account added on relinking gets its history", async () => {
     const { bank, first, ways, sync, lines } = await linked([bankAccount("B", "Visa", cardRows("b"))]);
     bank.accounts.push(bankAccount("A", "Chequing", chequingRows("a")));

@@ -37,6 +37,8 @@ export interface KnownAccount extends BankAccount {
   /** The aggregator's id for it, and the setup token under which that id holds. */
   sourceId: string;
   tokenHash: string;
+  /** The aggregator no longer lists it. */
+  missing?: boolean;
   rows: KnownRow[];
 }
 

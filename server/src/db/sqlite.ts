@@ -21,6 +21,8 @@ export function openSqlite(path: string): Engine {
     bytesType: "blob",
     beginAlone: ["begin immediate"],
     async scrub() {
+      // `secure_delete` misses the copies that a row leaves when it moves between pages. Only a rewrite drops them.
+      await sql`vacuum`.execute(db);
       await sql`pragma wal_checkpoint(TRUNCATE)`.execute(db);
     },
   };

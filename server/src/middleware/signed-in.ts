@@ -6,7 +6,7 @@ import { notSignedIn, resumeSession, type Session } from "../services/sessions";
 
 const readBody = promisify(express.json({ limit: MAX_BODY_BYTES }));
 
-export const bearerToken = (request: Request): string | undefined =>
+const bearerToken = (request: Request): string | undefined =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
 
 /** A route for signed-in users. The token is checked first, so that a stranger cannot make it parse a large body. */

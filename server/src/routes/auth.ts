@@ -4,7 +4,7 @@ import { z } from "zod";
 import { readInput, Refusal } from "../errors";
 import { logFailure } from "../log";
 import { limitClients } from "../middleware/limit-clients";
-import { bearerToken, signedIn } from "../middleware/signed-in";
+import { signedIn } from "../middleware/signed-in";
 import type { Context } from "../services/context";
 import type { SendCode } from "../services/mail";
 import { endSession } from "../services/sessions";
@@ -33,7 +33,7 @@ export function addAuthRoutes(app: IRouter, context: Context, sendCode: SendCode
   });
 
   app.post("/auth/verify", ...guards, async (request, response) => {
-    response.json(await signInWithCode(context, readInput(verifyBody, request.body), bearerToken(request)));
+    response.json(await signInWithCode(context, readInput(verifyBody, request.body)));
   });
 
   app.post("/auth/login", ...guards, async (request, response) => {

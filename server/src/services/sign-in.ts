@@ -5,7 +5,7 @@ import { Refusal } from "../errors";
 import { MINUTE } from "../time";
 import { forgetAddress, limitAddress } from "./attempts";
 import type { Context } from "./context";
-import { hashToken, openSession } from "./sessions";
+import { openSession } from "./sessions";
 import { describeUser, ensureUser, findUser, hashEmail, openUser, withUserLocked, type OpenedUser } from "./users";
 
 export const CODE_MINUTES = 10;
@@ -43,11 +43,10 @@ async function admit(context: Context, user: OpenedUser): Promise<SignInReply> {
   return { token: await openSession(context, user.id), user: describeUser(user) };
 }
 
-/** A password, when given, replaces the old one and ends every session but the caller's own. */
+/** A password, when given, replaces the old one and ends every earlier session. */
 export async function signInWithCode(
   context: Context,
   { email, code, password }: { email: string; code: string; password?: string | null },
-  callerToken = "",
 ): Promise<SignInReply> {
   const emailHash = hashEmail(context, email);
   const codeHash = context.keyring.blind("code", emailHash, code);
@@ -77,7 +76,7 @@ export async function signInWithCode(
       await db
         .deleteFrom("sessions")
         .where("userId", "=", userId)
-        .where("tokenHash", "!=", hashToken(callerToken))
+
         .execute();
     }
     return admit(within, await openUser(within, userId));

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { User } from "@tracker/core/sync/wire";
 import { sealJson, unsealJson } from "../crypto/seal";
 import type { UserRow } from "../db/schema";
+import { logFailure } from "../log";
 import { forgetAddress } from "./attempts";
 import type { Context } from "./context";
 import { headAt, logHead } from "./history";
@@ -71,5 +72,6 @@ export async function deleteUser(context: Context, userId: string): Promise<void
     await forgetAddress(locked, emailHash);
     await locked.db.deleteFrom("users").where("id", "=", userId).execute();
   });
-  await context.scrub();
+  // The user is gone either way, so a failure here must not tell the app to keep its copy.
+  await context.scrub().catch((error: unknown) => logFailure("Scrubbing the database", error));
 }

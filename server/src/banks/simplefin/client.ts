@@ -4,7 +4,7 @@ import { logFailure } from "../../log";
 import { DAY } from "../../time";
 import { readAccountSet, type AccountSet } from "./account-set";
 
-/** Longer than the app waits: what arrives late is kept, and the app's retry gets it. */
+/** What arrives after the app has stopped waiting is kept, and its retry gets it. */
 const CALL_TIMEOUT = 45_000;
 
 export const bankUnreachable = (): Refusal =>

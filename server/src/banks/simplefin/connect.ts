@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import type { BankAccount, LinkCompletion } from "@tracker/core/banks/link-wire";
 import { holdsDay, plusDays, type DayRange } from "@tracker/core/calendar/day";
 import { hashToken } from "../../services/sessions";
@@ -7,7 +6,7 @@ import type { LinkHandle } from "../bank-file";
 import type { BankState, KnownAccount, Link } from "../bank-state";
 import type { AccountSet } from "./account-set";
 import { bankUnreachable, claimAccess, fetchAccountSet, tokenRefused } from "./client";
-import { accountsOf, lastDayOf, takeRows } from "./ledger";
+import { accountsOf, lastDayOf, takeRows, unusedId } from "./ledger";
 import { followSource, matchAccounts } from "./match-accounts";
 import { feedOf, reserveCall, windowEnding } from "./refresh";
 
@@ -71,7 +70,8 @@ function adoptAccounts(link: Link, state: BankState, looks: readonly [Look, ...L
     feed.covered = { start: days.start, end: set.outcome === "whole" ? days.end : plusDays(days.start, -1) };
   }
   return set.accounts.map((fetched) => {
-    const fresh = { ...fetched, externalId: randomUUID(), linkId: link.id, tokenHash: feed.tokenHash, rows: [] };
+    const freshId = unusedId(state.accounts, fetched.institution, fetched.mask || fetched.name);
+    const fresh = { ...fetched, externalId: freshId, linkId: link.id, tokenHash: feed.tokenHash, rows: [] };
     const known: KnownAccount = matches.get(fetched.sourceId) ?? fresh;
     if (known === fresh) state.accounts.push(known);
     known.linkId = link.id;

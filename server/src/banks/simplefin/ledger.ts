@@ -14,13 +14,13 @@ const DAYS_KEPT_TO_RECOGNIZE = 50;
 export const signatureOf = ({ date, cents }: Pick<KnownRow, "date" | "cents">): string => `${date} ${cents}`;
 
 /**
- * "The second $2.71 on that day in that account." It owes nothing to the aggregator's ids or wording, which can change
- * on relinking, and it comes out the same after the server has forgotten the row.
+ * Stands for, say, "the second $2.71 on that day in that account". It owes nothing to the aggregator's ids, which can
+ * change on relinking, and it comes out the same after the server has forgotten the row or been restored from a backup.
  */
-function unusedId(account: KnownAccount, row: FetchedRow, alike: readonly KnownRow[]): string {
+export function unusedId(taken: readonly { externalId: string }[], ...parts: (string | number)[]): string {
   for (let ordinal = 0; ; ordinal += 1) {
-    const id = derivedId("bank", account.externalId, row.date, row.cents, ordinal);
-    if (!alike.some(({ externalId }) => externalId === id)) return id;
+    const id = derivedId("feed", ...parts, ordinal);
+    if (!taken.some(({ externalId }) => externalId === id)) return id;
   }
 }
 
@@ -44,7 +44,8 @@ export function takeRows(account: KnownAccount, fetched: readonly FetchedRow[], 
     .filter((row) => !recognize(row, true))
     .filter((row) => !recognize(row, false));
   for (const row of unknown) {
-    account.rows.push({ ...row, externalId: unusedId(account, row, alikeTo(row)), fetchedOn: today });
+    const externalId = unusedId(alikeTo(row), account.externalId, row.date, row.cents);
+    account.rows.push({ ...row, externalId, fetchedOn: today });
   }
 }
 

@@ -84,5 +84,5 @@ export function followSource(known: KnownAccount, { rows, ...labels }: FetchedAc
   if (known.sourceId !== labels.sourceId || known.tokenHash !== tokenHash) {
     for (const row of known.rows) row.sourceId = null;
   }
-  Object.assign(known, labels, { tokenHash });
+  Object.assign(known, labels, { tokenHash, missing: false });
 }

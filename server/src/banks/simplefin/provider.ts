@@ -13,9 +13,14 @@ function offerRows(feed: Feed, accounts: KnownAccount[], now: number): LinkSync 
   const [oldestAsk = ""] = feed.askedOn.length === DAYS_OFFERED ? feed.askedOn : [];
   for (const account of accounts) dropOldRows(account, ({ fetchedOn }) => fetchedOn >= oldestAsk);
   const today = earliestDayInCanada(now);
+  // The app shows an account that is left out as disconnected. Its last rows are offered for a few more days first.
+  const recentAsk = feed.askedOn.slice(-3)[0] ?? "";
+  const listed = accounts.filter(
+    ({ missing, rows }) => !missing || rows.some(({ fetchedOn }) => fetchedOn >= recentAsk),
+  );
   return {
     status: "active",
-    accounts: accounts.map((each) => ({ externalId: each.externalId, transactions: offeredRows(each, today) })),
+    accounts: listed.map((each) => ({ externalId: each.externalId, transactions: offeredRows(each, today) })),
   };
 }
 

@@ -14,7 +14,7 @@ const WINDOW_DAYS = 44;
 /** Banks post rows late, under earlier dates. */
 const OVERLAP_DAYS = 5;
 const REFRESH_EVERY = 90 * MINUTE;
-/** Older history waits its turn: it leaves calls for new rows, and time for the app's ten-second limit. */
+/** Older history waits its turn: it leaves calls for new rows, and does not keep the user waiting. */
 const CALLS_FOR_HISTORY = 14;
 const TIME_FOR_HISTORY = 4_000;
 
@@ -59,7 +59,11 @@ async function fetchWindow(handle: LinkHandle, days: DayRange, ration?: number):
     // It was relinked meanwhile, and this answer speaks of the old access.
     if (feedOf(link).tokenHash !== feed.tokenHash) return "postponed";
     if (!set) return "needs_reauth";
-    const matches = matchAccounts(accountsOf(state, link.id), set.accounts, {
+    const accounts = accountsOf(state, link.id);
+    if (set.outcome === "whole" && days.end === utcDay(handle.now())) {
+      for (const account of accounts) account.missing = true;
+    }
+    const matches = matchAccounts(accounts, set.accounts, {
       linkId: link.id,
       tokenHash: feed.tokenHash,
     });
