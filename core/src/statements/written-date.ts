@@ -22,7 +22,8 @@ const MONTHS = [
   /^nov(?:ember|embre)?$/,
   /^dec(?:ember|embre)?$/,
 ];
-const WEEKDAY = /^(?:(?:mon|tue|wed|thu|fri|sat|sun|lun|mer|jeu|ven|sam|dim)[a-z]*|mardi|mar\.(?= \d+ [a-z]))[.,]* /;
+const WEEKDAY =
+  /^(?:(?:mon|tue|wed|thu|fri|sat|sun|lun|mer|jeu|ven|sam|dim)[a-z]*|mardi|mar(?=[.,]* \d+ [a-z]{3}))[.,]* /;
 const TIME = /(?:t|,? (?:at |a )?)\d{1,2}(?::| ?h ?)\d\d.*$/;
 const COMPACT = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:t?\d{4,6}(?:\.\d+)?z?)?(?:\[.*\])?$/;
 const THREE_PARTS = /^(\d{1,4}|[a-z]{3,9})[-/., ]*?(?:[-/., ]|\b|(?=[a-z]))(\d{1,2}|[a-z]{3,9})([-/., ]*)(\d{1,4})\.?$/;

@@ -1,4 +1,5 @@
 import { foldText } from "../../text/fold";
+import { readWrittenAmount } from "../written-amount";
 import type { ColumnRole, Columns } from "./columns";
 
 /** English and French headings, in lower case with nothing but letters and digits. */
@@ -28,7 +29,8 @@ const SPELLINGS = {
   usd: /^(?:amount|montant|debits?|credits?|withdrawals?|deposits?)?(?:en|in)?(?:usd?|eur|gbp)$/,
   transfer: /^transfer$/,
   out: /^(?:debit|withdrawal|retrait|charge|expense|depense|sortie|outflow)s?(?:amount)?(?:cad)?$|^(?:funds|money|paid|amount)?out$|^spent$|^(?:montant(?:du)?|amount)(?:debite?|retrait)$|^sortiesdefonds$/,
-  in: /^(?:credit|deposit|depot|income|revenu|entree|inflow|payment)s?(?:amount)?(?:cad)?$|^(?:funds|money|paid|amount)?in$|^received$|^(?:montant(?:du)?|amount)(?:credite?|depot)$|^entreesdefonds$/,
+  in: /^(?:credit|deposit|depot|income|revenu|entree|inflow)s?(?:amount)?(?:cad)?$|^(?:funds|money|paid|amount)?in$|^received$|^(?:montant(?:du)?|amount)(?:credite?|depot)$|^entreesdefonds$/,
+  payment: /^(?:payment|paiement)s?(?:amount)?$/,
   balance: /^(?:running|account)?balance(?:cad)?$|^solde(?:cad)?$/,
   currency: /^currency(?:code)?$|^devise$|^monnaie$/,
   accountType: /^accounttype$|^typedecompte$/,
@@ -76,18 +78,23 @@ export function namedColumns(headings: readonly (Heading | undefined)[], excepti
     const positions = wanted.map((heading) => headings.indexOf(heading)).filter((position) => position >= 0);
     if (positions.length > 0) columns[role as ColumnRole] = positions;
   }
-  // Beside an amount in Canadian dollars, a currency is that of the purchase.
+  // Payments go out of an account that takes deposits, and into a card that takes charges.
+  const payment = headings.indexOf("payment");
+  if (payment >= 0 && !columns.amount) columns[columns.out ? "in" : "out"] ??= [payment];
+  // Beside the account's own amount, another currency is that of the purchase.
   if (headings.includes("cad")) delete columns.currency;
+  if (headings.includes("amount")) delete columns.foreignAmount;
   // A pair says which way the money went, which a lone amount beside it may not.
   if (columns.out && columns.in) delete columns.amount;
   if (columns.amount) return { ...columns, amount: columns.amount.slice(0, 1), out: undefined, in: undefined };
   return columns;
 }
 
-export const hasMoney = (columns: Columns): boolean =>
+const hasMoney = (columns: Columns): boolean =>
   Boolean(columns.amount ?? columns.out ?? columns.in ?? columns.foreignAmount);
 
 export function isHeader(cells: readonly string[]): boolean {
+  if (cells.some((cell) => readWrittenAmount(cell))) return false;
   const columns = namedColumns(cells.map(headingOf));
   return Boolean(columns.date) && hasMoney(columns);
 }

@@ -24,8 +24,11 @@ function isFurniture(line: Line, { header }: Table, isAmongRows: boolean, hasAmo
     if (!isSame) throw new StatementRefusal("two_layouts", line.number);
     return true;
   }
-  if (REMARK.test(first) || filled.slice(0, 2).some((cell) => TOTAL.test(cell))) return true;
-  return !isAmongRows && !hasAmount && !/^\d/.test(first);
+  if (/^\d/.test(first)) return false;
+  const total = filled.slice(0, 2).find((cell) => TOTAL.test(cell));
+  // Among the rows, more words than "Total" may be a merchant's name.
+  if (REMARK.test(first) || (total && !(isAmongRows && total.includes(" ")))) return true;
+  return !isAmongRows && !hasAmount;
 }
 
 export function readEntries(table: Table, columns: Columns, dayOf: (value: string) => Day | undefined) {

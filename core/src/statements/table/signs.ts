@@ -41,5 +41,5 @@ export function findSigns(
   // Most rows of most accounts are money out, so words that say otherwise are put to the user.
   if (lead > 0) return { outIsPositive: true, isSure: positive >= 0.5 && (positive < 1 || !entries.some(saysMoneyIn)) };
   if (lead < 0) return { outIsPositive: false, isSure: positive < 1 || entries.every(saysMoneyIn) };
-  return { outIsPositive: positive > 0.75, isSure: positive <= 0.75 };
+  return { outIsPositive: positive > 0.5, isSure: positive <= 0.5 };
 }
