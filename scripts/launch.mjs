@@ -4,6 +4,9 @@ import { createHash } from "node:crypto";
 import { existsSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
+// `npm ci` runs the `prepare` script too, but only a package that is being packed or installed needs it.
+if (process.env.npm_command === "ci") process.exit(0);
+
 const root = join(import.meta.dirname, "..");
 const installedStamp = join(root, "node_modules", ".lockfile-hash");
 const lockfileHash = createHash("sha256")
@@ -11,6 +14,7 @@ const lockfileHash = createHash("sha256")
   .digest("hex");
 
 function isInstalled() {
+  if (process.env.npm_lifecycle_event === "prepare" && existsSync(join(root, "node_modules", "tsx"))) return true;
   if (existsSync(installedStamp)) return readFileSync(installedStamp, "utf8") === lockfileHash;
   // npm writes this file last, so it marks a finished `npm ci` or `npm install` run by hand.
   return existsSync(join(root, "node_modules", ".package-lock.json")) && existsSync(join(root, "node_modules", "tsx"));
@@ -26,7 +30,7 @@ if (!isInstalled()) {
   });
   if (install.status !== 0) process.exit(install.status ?? 1);
 }
-if (!existsSync(installedStamp)) writeFileSync(installedStamp, lockfileHash);
+writeFileSync(installedStamp, lockfileHash);
 
 const [entry, ...rest] = process.argv.slice(2);
 const child = spawn(process.execPath, ["--import", import.meta.resolve("tsx"), join(root, entry), ...rest], {

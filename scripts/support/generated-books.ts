@@ -1,3 +1,4 @@
+import { manualAccount } from "@tracker/core/accounts/accounts";
 import { type Day, daysFrom, plusDays, yearOf } from "@tracker/core/calendar/day";
 import { categoriesById } from "@tracker/core/categories/catalogue";
 import { ratio, scaleCents } from "@tracker/core/money/fraction";
@@ -87,17 +88,8 @@ export function generateBooks(options: Options): GeneratedBooks {
   const start = `${firstYear}-01-01`;
   const owned = { ...stampedOn(start), businessId: BUSINESS_ID };
   const account = (id: string, name: string, mask: string, type: Account["type"]): Account => ({
-    ...owned,
-    id,
-    name,
-    mask,
-    type,
-    institution: "",
-    currency: "CAD",
-    source: "manual",
-    linkStatus: "active",
-    businessOnly: false,
-    lastSyncAt: null,
+    ...stampedOn(start),
+    ...manualAccount({ id, name, mask, type, institution: "" }),
   });
   return {
     business: {

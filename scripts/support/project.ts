@@ -4,15 +4,21 @@ import { join } from "node:path";
 
 export const ROOT = join(__dirname, "..", "..");
 
+export const toolPath = (script: string): string => createRequire(join(ROOT, "mobile", "package.json")).resolve(script);
+
 /** Runs an installed package's script with this Node, and ends this process if it fails. */
 export function runTool(script: string, args: readonly string[], options: SpawnSyncOptions = {}): void {
-  const path = createRequire(join(ROOT, "mobile", "package.json")).resolve(script);
-  const { status } = spawnSync(process.execPath, [path, ...args], { cwd: ROOT, stdio: "inherit", ...options });
+  const { status } = spawnSync(process.execPath, [toolPath(script), ...args], {
+    cwd: ROOT,
+    stdio: "inherit",
+    ...options,
+  });
   if (status !== 0) process.exit(status ?? 1);
 }
 
-export const EXPO = {
-  script: "expo/bin/cli",
+export const EXPO_CLI = "expo/bin/cli";
+
+export const expoOptions = (settings: Record<string, string>) => ({
   cwd: join(ROOT, "mobile"),
-  env: { ...process.env, EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1" },
-};
+  env: { ...process.env, EXPO_NO_TELEMETRY: "1", ...settings },
+});

@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto";
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { EXPO, ROOT, runTool } from "./project";
+import { EXPO_CLI, expoOptions, ROOT, runTool } from "./project";
 
 export const WEB_DIR = join(ROOT, "dist", "web");
 
@@ -35,8 +35,8 @@ export function buildWebApp(): void {
   const hash = hashOfSources();
   if (existsSync(join(WEB_DIR, "index.html")) && existsSync(STAMP) && readFileSync(STAMP, "utf8") === hash) return;
   console.error("Building the web app…");
-  runTool(EXPO.script, ["export", "--platform", "web", "--output-dir", WEB_DIR], {
-    ...EXPO,
+  runTool(EXPO_CLI, ["export", "--platform", "web", "--output-dir", WEB_DIR], {
+    ...expoOptions({ EXPO_OFFLINE: "1" }),
     stdio: ["ignore", "ignore", "inherit"],
   });
   writeFileSync(STAMP, hash);

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { manualAccount } from "../accounts/accounts";
 import { type Day, yearOf } from "../calendar/day";
 import { autoCreate, type Change } from "../books/change";
 import { FIRST_ACCOUNT_ID } from "../records/account";
@@ -70,19 +71,10 @@ export const beforeLastYear = (today: Day): Day => `${yearOf(today) - 2}-01-01`;
 
 export function openBusiness(profile: Profile, userId: string | undefined, firstAccountName: string): Change[] {
   return [
-    autoCreate("account", {
-      id: FIRST_ACCOUNT_ID,
-      businessId: BUSINESS_ID,
-      name: firstAccountName,
-      institution: "",
-      mask: "",
-      type: "chequing",
-      currency: "CAD",
-      source: "manual",
-      linkStatus: "active",
-      businessOnly: false,
-      lastSyncAt: null,
-    }),
+    autoCreate(
+      "account",
+      manualAccount({ id: FIRST_ACCOUNT_ID, name: firstAccountName, institution: "", mask: "", type: "chequing" }),
+    ),
     autoCreate("business", { ...profile, id: BUSINESS_ID, userId }),
   ];
 }

@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import { StyleSheet, View } from "react-native";
+import { useBankRefresh } from "@/lib/banks/use-bank-refresh";
 import { useIsWide } from "@/lib/hooks/use-is-wide";
 import { pageLayout } from "./screen-layout";
 import { Sidebar } from "./Sidebar";
@@ -7,6 +8,7 @@ import { Sidebar } from "./Sidebar";
 /** Everything that a signed-in user with a business sees. */
 export function AppFrame() {
   const isWide = useIsWide();
+  useBankRefresh();
   return (
     <View style={styles.frame}>
       {isWide && <Sidebar />}

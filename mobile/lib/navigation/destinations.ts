@@ -1,32 +1,8 @@
-import type { Day } from "@tracker/core/calendar/day";
-import type { CategoryGroup } from "@tracker/core/categories/catalogue";
-import type { Classification } from "@tracker/core/records/transaction";
 import type { UseKind } from "@tracker/core/records/use-record";
+import type { TransactionsQuery } from "@tracker/core/transactions/query";
 import { router } from "expo-router";
 
-/** Which transactions stand behind a figure or a warning. It travels in the address, so it holds no text of the user's. */
-export type TransactionsQuery = {
-  status?: Classification;
-  /** Category ids, joined by commas. */
-  category?: string;
-  group?: CategoryGroup;
-  /** A T2125 line, or a GIFI code for a corporation. */
-  line?: string;
-  account?: string;
-  useRecord?: string;
-  start?: Day;
-  end?: Day;
-  flag?:
-    | "uncategorized"
-    | "tax-not-entered"
-    | "income"
-    | "deductions"
-    | "tax-collected"
-    | "tax-paid"
-    | "provincial-tax"
-    | "tax-while-unregistered"
-    | "use-record-to-choose";
-};
+export type { TransactionsQuery };
 
 export type TabPath = "/" | "/transactions" | "/taxes" | "/reports" | "/more";
 
