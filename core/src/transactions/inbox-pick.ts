@@ -2,10 +2,10 @@
 import type { Books } from "../books/books";
 import { categoriesById } from "../categories/catalogue";
 import { lastChoiceFor } from "../categories/history";
-import { isTaxEntered, type Portion, portionsOf, type Transaction } from "../records/transaction";
+import { isTaxEntered, type Portion, type Transaction } from "../records/transaction";
 import { type TaxOption, taxOptions, withTaxChoice } from "../sales-tax/suggestion";
 import { isFromBank } from "./search";
-import { editPortions, isUncategorized, isUnsorted, type Sorting } from "./sorting";
+import { editPortions, openPortion, type Sorting } from "./sorting";
 
 export type TaxFigures = Pick<Portion, "taxChoice" | "gstHstCents" | "pstCents">;
 
@@ -21,11 +21,6 @@ export interface TaxTick {
 const NO_TAX: TaxFigures = { taxChoice: { kind: "none" }, gstHstCents: 0, pstCents: 0 };
 
 const taxOf = ({ taxChoice, gstHstCents, pstCents }: TaxFigures): TaxFigures => ({ taxChoice, gstHstCents, pstCents });
-
-/** What the sheet is about: the transaction, or the first part of a split that is not settled. */
-export function openPortion(books: Books, row: Transaction): Portion {
-  return portionsOf(row).find((portion) => isUnsorted(portion) || isUncategorized(books, portion)) ?? row;
-}
 
 /** The rates that the amount may hold, likeliest first. Empty unless the business was registered on its date. */
 export function rateOptions(books: Books, row: Transaction, province = books.business.province): TaxOption[] {

@@ -45,7 +45,8 @@ export interface Figure {
   readonly name: FigureName;
   readonly isResult: boolean;
   readonly cents: number;
-  /** The part of `cents` that a filing period counts and a report leaves out. */
+  /** The two parts of `cents`. A filing period counts both, and a report only the first. */
+  readonly categorizedCents: number;
   readonly uncategorizedCents: number;
 }
 
@@ -66,6 +67,7 @@ function figuresOf(books: QueryContext, wanted: Wanted, lines: Lines): Figure[] 
     name,
     isResult,
     cents: categorized[name] + uncategorized[name],
+    categorizedCents: categorized[name],
     uncategorizedCents: uncategorized[name],
   });
   // A cost with no deduction, or tax paid with no credit, is the very thing that a person came to understand.

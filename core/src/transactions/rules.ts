@@ -6,7 +6,7 @@ import { derivedId } from "../records/derived-id";
 import type { Draft } from "../records/record-types";
 import type { SortingRule } from "../records/sorting-rule";
 import type { Transaction } from "../records/transaction";
-import { unsortedRows } from "./piles";
+import { uncategorizedRows, unsortedRows } from "./piles";
 import { type Sorting, sortRow } from "./sorting";
 
 type Subject = Pick<Transaction, "description" | "direction">;
@@ -24,18 +24,21 @@ export function ruleFor({ rules }: Pick<Books, "rules">, subject: Subject): Sort
   return rules.length ? rulesByScope(rules).get(scopeKey(scopeOf(subject))) : undefined;
 }
 
-/** False for "CHEQUE 104" and the like, since the next one may be to someone else. */
-export const isRepeatable = ({ description }: Subject): boolean => readingOf(description).namesSomeone;
+/** False for a split, and for "CHEQUE 104" and the like, since the next one may be to someone else. */
+export const isRepeatable = ({ description, parts }: Transaction): boolean =>
+  !parts?.length && readingOf(description).namesSomeone;
 
-function unsortedIn(books: Books, { merchantKey, direction }: Scope): Transaction[] {
-  return unsortedRows(books).filter(
+/** A Business row without a category takes one, but never becomes Personal: that would overrule whoever sorted it. */
+function waitingFor(books: Books, { merchantKey, direction }: Scope, { classification, categoryId }: Sorting) {
+  const givesCategory = classification === "business" && categoryId !== null;
+  return [...unsortedRows(books), ...(givesCategory ? uncategorizedRows(books) : [])].filter(
     (row) => row.direction === direction && !row.parts?.length && merchantOf(row.description).key === merchantKey,
   );
 }
 
-/** The other unsorted transactions of a merchant, with money going the same way. */
-export function othersLike(books: Books, row: Transaction): Transaction[] {
-  return isRepeatable(row) ? unsortedIn(books, scopeOf(row)).filter(({ id }) => id !== row.id) : [];
+/** A merchant's other transactions that wait for a sorting like this one, with money going the same way. */
+export function othersLike(books: Books, row: Transaction, sorting: Sorting): Transaction[] {
+  return isRepeatable(row) ? waitingFor(books, scopeOf(row), sorting).filter(({ id }) => id !== row.id) : [];
 }
 
 export function sortAlike(books: Books, rows: readonly Transaction[], sorting: Sorting): Change[] {
@@ -60,6 +63,6 @@ export function ruleFrom(books: Books, row: Subject, sorting: Sorting): Draft<"r
 
 /** Saves a rule, even one that was removed before, and sorts what waits for it. What is sorted stays as it is. */
 export function saveRule(books: Books, rule: Draft<"rule">): Change[] {
-  const sorted = unsortedIn(books, rule).map((row) => edit("transaction", sortRow(books, row, rule, rule.id)));
+  const sorted = waitingFor(books, rule, rule).map((row) => edit("transaction", sortRow(books, row, rule, rule.id)));
   return [edit("rule", rule), restore("rule", rule.id), ...sorted];
 }

@@ -26,7 +26,7 @@ export const hasTax = (portion: Portion): boolean => isTaxEntered(portion) || po
 /** A split transaction waits in the Inbox while any part does. */
 export const awaitsSorting = (row: Row): boolean => portionsOf(row).some(isUnsorted);
 
-export type PortionEdit = <P extends Portion>(portion: P) => P;
+type PortionEdit = <P extends Portion>(portion: P) => P;
 
 /**
  * Edits a whole transaction. A split was laid out by hand, so only its parts that `isOpen` are edited. The same object
@@ -42,7 +42,7 @@ export function editPortions<R extends Row>(row: R, isOpen: (part: Portion) => b
 }
 
 /** Tax that is already entered stays, and so does a share that was lowered. Typed figures fit one amount only. */
-export function sortPortion<P extends Portion>(books: Books, portion: P, date: Day, sorting: Sorting): P {
+function sortPortion<P extends Portion>(books: Books, portion: P, date: Day, sorting: Sorting): P {
   const { classification, categoryId, taxChoice } = sorting;
   if (classification === "personal") return { ...portion, classification };
   const businessUsePct = portion.businessUsePct < 100 ? portion.businessUsePct : sorting.businessUsePct;
@@ -51,7 +51,15 @@ export function sortPortion<P extends Portion>(books: Books, portion: P, date: D
   return takesTax && taxChoice ? withTaxChoice(sorted, date, taxChoice) : sorted;
 }
 
+/** What a swipe is about: the transaction, or the first part of a split that is not settled. */
+export function openPortion(books: Pick<Books, "categories">, row: Row): Portion {
+  const portions = portionsOf(row);
+  return portions.find(isUnsorted) ?? portions.find((portion) => isUncategorized(books, portion)) ?? row;
+}
+
 /** Pass the id of the rule that does the sorting, or null for a person. */
 export function sortRow<R extends Row>(books: Books, row: R, sorting: Sorting, ruleId: string | null): R {
-  return { ...editPortions(row, isUnsorted, (portion) => sortPortion(books, portion, row.date, sorting)), ruleId };
+  const open = openPortion(books, row);
+  const sort: PortionEdit = (portion) => sortPortion(books, portion, row.date, sorting);
+  return { ...editPortions(row, (part) => part === open, sort), ruleId };
 }

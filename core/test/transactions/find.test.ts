@@ -105,6 +105,7 @@ describe("filters", () => {
       name: "itcCents",
       isResult: true,
       cents: 26000 + 125 + 1300,
+      categorizedCents: 26000 + 125,
       uncategorizedCents: 1300,
     });
     expect(contributionOf(books, query, payout, [payout.parts[1]])).toMatchObject([{ cents: 26000 }]);
@@ -124,7 +125,7 @@ test.each(readdirSync(CASES))("the transactions behind each figure of %s add up 
     const query = { ...range, ...filter };
     return figuresBehind(books, query, monthsOf(books, query))
       .filter(({ name }) => names.includes(name))
-      .reduce((sum, { cents, uncategorizedCents }) => sum + cents - uncategorizedCents, 0);
+      .reduce((sum, { categorizedCents }) => sum + categorizedCents, 0);
   };
   const { totals, formLines } = buildReport(books, range);
   expect(totals).toMatchObject({

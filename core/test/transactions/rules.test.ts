@@ -63,13 +63,19 @@ describe("the same for a merchant's other transactions", () => {
   const books = booksWith({ transactions: [row, other, typedTax, byHand, ...unrelated] });
 
   test("reaches only its unsorted ones going the same way", () => {
-    expect(new Set(othersLike(books, row))).toEqual(new Set([other, typedTax]));
+    expect(new Set(othersLike(books, row, FUEL))).toEqual(new Set([other, typedTax]));
   });
 
   test("works out each one's tax and keeps tax that was typed", () => {
-    const changes = sortAlike(books, othersLike(books, row), FUEL);
+    const changes = sortAlike(books, othersLike(books, row, FUEL), FUEL);
     expect(after(books, changes, other)).toMatchObject({ categoryId: "vehicle-fuel", gstHstCents: 260, ruleId: null });
     expect(after(books, changes, typedTax).gstHstCents).toBe(400);
+  });
+
+  test("gives a category to its Uncategorized ones, but never makes them Personal", () => {
+    const bare = fromBank({ classification: "business" });
+    const withBare = booksWith({ transactions: [row, bare] });
+    expect([othersLike(withBare, row, FUEL), othersLike(withBare, row, PERSONAL)]).toEqual([[bare], []]);
   });
 
   test("does not carry a typed figure to another amount", () => {
@@ -80,7 +86,7 @@ describe("the same for a merchant's other transactions", () => {
 
   test("is not offered for cheques, which name no one", () => {
     const cheques = [fromBank({ description: "CHEQUE 104" }), fromBank({ description: "CHEQUE 105" })];
-    expect(othersLike(booksWith({ transactions: cheques }), cheques[0])).toEqual([]);
+    expect(othersLike(booksWith({ transactions: cheques }), cheques[0], FUEL)).toEqual([]);
   });
 
   test("as a rule sorts what waits, and never what was sorted by hand", () => {

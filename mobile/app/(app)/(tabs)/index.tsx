@@ -1,1 +1,1 @@
-export { MoreScreen as default } from "@/components/frame/MoreScreen";
+export { InboxScreen as default } from "@/components/inbox/InboxScreen";

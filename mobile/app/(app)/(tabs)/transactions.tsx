@@ -1,1 +1,1 @@
-export { MoreScreen as default } from "@/components/frame/MoreScreen";
+export { TransactionsScreen as default } from "@/components/transactions/TransactionsScreen";

@@ -1,0 +1,76 @@
+import { uncategorizedRows, unsortedRows } from "@tracker/core/transactions/piles";
+import { searchTexts } from "@tracker/core/transactions/search";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { RefreshControl } from "react-native";
+import { RelinkNotice } from "@/components/accounts/RelinkNotice";
+import { RefusedNotice } from "@/components/settings/RefusedNotice";
+import { DeadlineNotice } from "@/components/taxes/DeadlineNotice";
+import { Button } from "@/components/ui/Button";
+import { NothingHere } from "@/components/ui/NothingHere";
+import { Notice } from "@/components/ui/Notice";
+import { refreshLinkedAccounts } from "@/lib/banks/refresh";
+import { useFormat } from "@/lib/i18n/format";
+import { openImport, openMatches, openNewTransaction } from "@/lib/navigation/destinations";
+import { useBooks, useBooksStatus } from "@/lib/store/books";
+import { usePalette } from "@/lib/theme/styles";
+import { useWarmUp } from "@/lib/transactions/use-month-by-month";
+import { SortingScreen } from "./SortingScreen";
+
+export function InboxScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const books = useBooks();
+  const isComplete = useBooksStatus(({ complete }) => complete);
+  const rows = unsortedRows(books);
+  const uncategorized = isComplete ? uncategorizedRows(books).length : 0;
+  // This reads every row's merchant, which the offer after the first swipe needs.
+  useWarmUp(isComplete ? books.transactionsByMonth : null, searchTexts);
+
+  const { goldText } = usePalette();
+  const [isPulled, setIsPulled] = useState(false);
+  async function refresh() {
+    setIsPulled(true);
+    await refreshLinkedAccounts();
+    setIsPulled(false);
+  }
+
+  const importButton = (
+    <Button kind="link" icon="document-attach-outline" label={t("transactions.import")} onPress={openImport} />
+  );
+  const notices = (
+    <>
+      <RefusedNotice />
+      <RelinkNotice />
+      <DeadlineNotice />
+      {uncategorized > 0 && (
+        <Notice
+          icon="pricetag-outline"
+          text={t("inbox.uncategorized", { count: uncategorized, number: format.quantity(uncategorized) })}
+          action={{ label: t("common.fix"), onPress: () => openMatches({ flag: "uncategorized" }) }}
+        />
+      )}
+    </>
+  );
+  const empty = (
+    <NothingHere icon="checkmark-done-outline" title={t("inbox.allSorted")} text={t("inbox.allSortedText")}>
+      <Button label={t("transactions.addFirst")} onPress={openNewTransaction} />
+      {importButton}
+    </NothingHere>
+  );
+  return (
+    <SortingScreen
+      title={t("common.places.inbox")}
+      kind="tab"
+      books={books}
+      rows={rows}
+      count={isComplete ? rows.length : null}
+      notices={notices}
+      empty={empty}
+      closing={importButton}
+      refreshControl={
+        <RefreshControl refreshing={isPulled} onRefresh={refresh} tintColor={goldText} colors={[goldText]} />
+      }
+    />
+  );
+}

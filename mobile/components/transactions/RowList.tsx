@@ -1,0 +1,67 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { type ReactNode, type Ref, useMemo, useState } from "react";
+import { View } from "react-native";
+import { Section } from "@/components/ui/Section";
+import { themedStyles } from "@/lib/theme/styles";
+import { SPACE } from "@/lib/theme/tokens";
+
+/** FlashList lays out every item that it is given, so it gets them a page at a time. */
+const PAGE = 100;
+
+type Passed<Item> = Pick<
+  FlashListProps<Item>,
+  | "ListFooterComponent"
+  | "renderItem"
+  | "keyExtractor"
+  | "getItemType"
+  | "refreshControl"
+  | "ListHeaderComponent"
+  | "ListEmptyComponent"
+>;
+
+interface Props<Item> extends Passed<Item> {
+  /** The first so many items. Keep its identity until they change. */
+  firstItems: (count: number) => readonly Item[];
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+const STAY_AT_OFFSET = { disabled: true };
+
+export function RowList<Item>({ firstItems, ...passed }: Props<Item>) {
+  const styles = useStyles();
+  const [count, setCount] = useState(PAGE);
+  const items = useMemo(() => firstItems(count), [firstItems, count]);
+  return (
+    <FlashList
+      {...passed}
+      data={items}
+      onEndReached={() => items.length >= count && setCount(count + PAGE)}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={STAY_AT_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.contents}
+    />
+  );
+}
+
+/** A caption over a run of rows. */
+export function RowsHeading({ caption, aside }: { caption: string; aside?: ReactNode }) {
+  return (
+    <View style={useStyles().heading}>
+      <Section caption={caption} aside={aside} />
+    </View>
+  );
+}
+
+/** What stands above the rows and scrolls with them. */
+export function AboveRows({ children }: { children: ReactNode }) {
+  return <View style={useStyles().above}>{children}</View>;
+}
+
+const useStyles = themedStyles((palette) => ({
+  // The bottom margin leaves room for a toast.
+  contents: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: 72 },
+  above: { gap: SPACE.sm },
+  heading: { paddingTop: SPACE.md, paddingBottom: SPACE.sm, borderBottomWidth: 1, borderColor: palette.border },
+}));

@@ -1,0 +1,102 @@
+import type { Books } from "@tracker/core/books/books";
+import type { Day } from "@tracker/core/calendar/day";
+import { categoriesById, type Category } from "@tracker/core/categories/catalogue";
+import { suggestFor } from "@tracker/core/categories/suggest";
+import { sumOf } from "@tracker/core/deductions/amounts";
+import type { Account } from "@tracker/core/records/account";
+import { type Portion, portionsOf, signedCents, type Transaction } from "@tracker/core/records/transaction";
+import { titleOf } from "@tracker/core/transactions/search";
+import { isUncategorized, isUnsorted, openPortion, type Sorting } from "@tracker/core/transactions/sorting";
+import { i18n } from "../i18n";
+import { currentFormat } from "../i18n/format";
+
+export const categoryName = ({ own, builtInId }: Category): string =>
+  own?.label ?? i18n.t(`categories.names.${builtInId}`);
+
+/** All that a row of a list shows. */
+export interface RowWords {
+  title: string;
+  detail: string;
+  amount: string;
+  isMoneyIn: boolean;
+  badge?: string;
+  badgeTone?: "goldText" | "danger" | "secondary";
+  /** What a screen reader says for the badge, where that is more. */
+  spokenBadge?: string;
+  footnote?: string;
+}
+
+export const joined = (...parts: readonly (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(" · ");
+
+export const accountLabel = ({ name, mask }: Account): string => (mask ? `${name} ··${mask}` : name);
+
+/** "Personal", "Office" or "Telephone and utilities · 60%". */
+export function sortingLabel(books: Pick<Books, "categories">, sorting: Omit<Sorting, "taxChoice">): string {
+  if (sorting.classification === "personal") return i18n.t("common.classification.personal");
+  const category = categoriesById(books.categories).get(sorting.categoryId ?? "");
+  if (!category) return i18n.t("common.uncategorized");
+  const hasShare = category.kind === "expense" && sorting.businessUsePct < 100;
+  return joined(categoryName(category), hasShare && currentFormat().percent(sorting.businessUsePct));
+}
+
+export function amountLabel(signed: number): string {
+  return signed > 0 ? currentFormat().signedMoney(signed) : currentFormat().money(Math.abs(signed));
+}
+
+function plainWords(books: Books, row: Transaction, someParts: readonly Portion[] | undefined, today: Day): RowWords {
+  const format = currentFormat();
+  const account = books.accounts.find(({ id }) => id === row.accountId);
+  const signed = sumOf(someParts ?? [row], signedCents);
+  return {
+    title: titleOf(row),
+    detail: joined(
+      format.shortDay(row.date, today),
+      account && accountLabel(account),
+      someParts && i18n.t("transactions.row.partOf", { amount: format.money(row.amountCents) }),
+      row.ruleId && i18n.t("transactions.row.byRule"),
+    ),
+    amount: amountLabel(signed),
+    isMoneyIn: signed > 0,
+  };
+}
+
+function statusBadge(books: Books, portions: readonly Portion[]): Pick<RowWords, "badge" | "badgeTone"> {
+  const [first] = portions;
+  if (portions.some((portion) => isUncategorized(books, portion))) {
+    return { badge: i18n.t("common.uncategorized"), badgeTone: "danger" };
+  }
+  if (!first || portions.some(isUnsorted)) {
+    return { badge: i18n.t("common.classification.unsorted"), badgeTone: "secondary" };
+  }
+  if (portions.length > 1) return { badge: i18n.t("transactions.row.split", { count: portions.length }) };
+  if (first.classification === "personal") {
+    return { badge: i18n.t("common.classification.personal"), badgeTone: "secondary" };
+  }
+  const kind = categoriesById(books.categories).get(first.categoryId ?? "")?.kind;
+  const isRefund = kind !== "either" && kind !== first.direction;
+  const label = sortingLabel(books, { ...first, classification: "business" });
+  return { badge: joined(isRefund && i18n.t("transactions.row.refund"), label) };
+}
+
+/** A row of Transactions, which says how it is sorted. */
+export function listedWords(books: Books, row: Transaction, someParts: readonly Portion[] | undefined, today: Day) {
+  return { ...plainWords(books, row, someParts, today), ...statusBadge(books, someParts ?? portionsOf(row)) };
+}
+
+/** A row of the Inbox, which says how it is likely to be sorted. */
+export function waitingWords(books: Books, row: Transaction, today: Day): RowWords {
+  const open = openPortion(books, row);
+  const someParts = open === row ? undefined : [open];
+  if (!isUnsorted(open)) return listedWords(books, row, someParts, today);
+  const words = plainWords(books, row, someParts, today);
+  const suggestion = someParts ? null : suggestFor(books, row);
+  if (!suggestion) return words;
+  const badge = sortingLabel(books, suggestion);
+  return {
+    ...words,
+    badge,
+    badgeTone: suggestion.classification === "personal" ? "secondary" : "goldText",
+    spokenBadge: i18n.t(suggestion.reason === "history" ? "inbox.lastChoice" : "inbox.suggested", { choice: badge }),
+  };
+}
