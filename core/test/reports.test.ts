@@ -98,7 +98,7 @@ describe("the exports", () => {
   });
 
   test("the nine columns hold each business line, with refunds negative", () => {
-    expect(linesCsv(books, YEAR, ({ id }) => id).split("\r\n")).toEqual([
+    expect(linesCsv(books, YEAR, (id) => id).split("\r\n")).toEqual([
       "\uFEFFdate,description,category,formLine,amount,gstHst,pst,businessUsePct,deductible",
       '2026-11-10,"Café Noël, inc.",fees,8000,11300.00,1300.00,0.00,100,',
       "2026-11-11,'=HYPERLINK(1),meals,8523,80.00,0.00,0.00,100,40.00",
@@ -112,7 +112,7 @@ describe("the exports", () => {
     ]);
   });
 
-  const words = { phrase: (key) => key, categoryName: ({ id }) => id, formLineName: (line) => `line ${line}` };
+  const words = { phrase: (key) => key, categoryName: (id) => id, formLineName: (line) => `line ${line}` };
   const sections = Object.fromEntries(
     accountantCsv(books, YEAR, TODAY, words)
       .trim()

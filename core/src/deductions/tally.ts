@@ -5,7 +5,7 @@ import { cachedBy } from "../books/cached";
 import { type Day, type DayRange, holdsDay } from "../calendar/day";
 import { categoriesById, type Category } from "../categories/catalogue";
 import type { Business } from "../records/business";
-import { type Portion, portionsOf } from "../records/transaction";
+import { type Portion, portionsOf, type Transaction } from "../records/transaction";
 import { lacksTax } from "../sales-tax/registration";
 import { addAmounts, type Amounts, noAmounts, sumOf } from "./amounts";
 import { figureLine, lineUse } from "./line";
@@ -26,6 +26,7 @@ export interface Tally {
 
 interface Slice {
   readonly unsortedCount: number;
+  readonly capital: readonly Transaction[];
   readonly tallies: (shares: readonly RecordShare[]) => readonly Tally[];
 }
 
@@ -60,6 +61,7 @@ function tallyKeeper(business: Business, shares: readonly RecordShare[]) {
 function sliceOf(business: Business, categories: Categories, rows: MonthOfTransactions): Slice {
   const fixed = tallyKeeper(business, []);
   const shared: { portion: Portion; date: Day; category: Category }[] = [];
+  const capital = new Set<Transaction>();
   let unsortedCount = 0;
   for (const transaction of rows) {
     const { date } = transaction;
@@ -67,6 +69,7 @@ function sliceOf(business: Business, categories: Categories, rows: MonthOfTransa
       if (portion.classification === "unsorted") unsortedCount += 1;
       if (portion.classification !== "business") continue;
       const category = categories.get(portion.categoryId ?? "");
+      if (category?.group === "capital") capital.add(transaction);
       if (category?.group === "home" || category?.group === "vehicle") shared.push({ portion, date, category });
       else fixed.count(portion, date, category);
     }
@@ -76,7 +79,7 @@ function sliceOf(business: Business, categories: Categories, rows: MonthOfTransa
     for (const { portion, date, category } of shared) keeper.count(portion, date, category);
     return [...fixed.tallies, ...keeper.tallies];
   });
-  return { unsortedCount, tallies };
+  return { unsortedCount, capital: [...capital], tallies };
 }
 
 const sliceCache = cachedBy((_business: Business) =>
@@ -101,6 +104,11 @@ function slicesIn(books: Books, range: DayRange): Slice[] {
 export function talliesIn(books: Books, range: DayRange): Readonly<Tally>[] {
   const shares = recordShares(books);
   return slicesIn(books, range).flatMap((slice) => slice.tallies(shares));
+}
+
+/** The transactions that hold a capital purchase or sale, newest first. */
+export function capitalTransactionsIn(books: Books, range: DayRange): Transaction[] {
+  return slicesIn(books, range).flatMap(({ capital }) => capital);
 }
 
 export function unsortedCountIn(books: Books, range: DayRange): number {

@@ -8,7 +8,7 @@ import { registeredDays } from "../sales-tax/registration";
 import { type AccountantPhrase, type AccountantWords, csvSection } from "./accountant-words";
 import { workingsRows } from "./accountant-workings";
 import { type CsvCell, type CsvRow, csvText } from "./csv";
-import { type ReportLine, reportLines } from "./lines";
+import { capitalCents, capitalLines, type ReportLine, reportLines } from "./lines";
 import { LINE_COLUMNS, lineCells } from "./lines-csv";
 import { buildReport, type Report } from "./report";
 import { taxYearsTouching } from "./report-range";
@@ -106,15 +106,14 @@ function capitalRows(lines: readonly ReportLine[], words: AccountantWords): CsvR
   const columns: Column<ReportLine>[] = [
     ["date", ({ transaction }) => transaction.date],
     ["description", ({ transaction }) => transaction.description],
-    ["category", ({ category }) => words.categoryName(category)],
+    ["category", ({ category }) => words.categoryName(category.id)],
     ["amount", ({ amounts }) => dollars(amounts.amountCents)],
-    ["beforeTax", ({ amounts }) => dollars(amounts.costCents + amounts.salesCents)],
+    ["beforeTax", ({ amounts }) => dollars(capitalCents(amounts))],
     ["gstHst", ({ amounts }) => dollars(amounts.taxPaidCents + amounts.collectedCents)],
     ["businessUsePct", ({ businessUsePct }) => businessUsePct],
     ["credit", ({ amounts }) => dollars(amounts.itcCents)],
   ];
-  const capital = lines.filter(({ category }) => category.group === "capital");
-  return table("capital", capital, columns, words);
+  return table("capital", lines, columns, words);
 }
 
 function leftOutRows(books: Books, report: Report, { phrase, categoryName }: AccountantWords): CsvRow[] {
@@ -140,7 +139,7 @@ function leftOutRows(books: Books, report: Report, { phrase, categoryName }: Acc
     ...warned,
     ...(lacksTax ? [[phrase("taxNotEntered"), lacksTax]] : []),
     ...report.notCounted.map(({ category, lineCount, amounts }) => [
-      categoryName(category),
+      categoryName(category.id),
       lineCount,
       dollars(amounts.amountCents),
     ]),
@@ -148,7 +147,7 @@ function leftOutRows(books: Books, report: Report, { phrase, categoryName }: Acc
   return csvSection(phrase("leftOut"), rows, [phrase("description"), phrase("count"), phrase("amount")]);
 }
 
-function lineRows(books: Books, report: Report, lines: readonly ReportLine[], words: AccountantWords): CsvRow[] {
+function lineRows(books: Books, report: Report, words: AccountantWords): CsvRow[] {
   const { phrase, categoryName } = words;
   const accountNames = new Map(books.accounts.map(({ id, name }) => [id, name]));
   const directions = { income: phrase("moneyIn"), expense: phrase("moneyOut") };
@@ -167,7 +166,7 @@ function lineRows(books: Books, report: Report, lines: readonly ReportLine[], wo
     ...(report.salesTax.qst ? qstColumns : []),
     ["note", ({ transaction }) => transaction.note],
   ];
-  const rows = lines.map((line) => [
+  const rows = reportLines(books, report.range).map((line) => [
     ...lineCells(line, books.business.structure, categoryName),
     ...more.map(([, cell]) => cell(line)),
   ]);
@@ -177,15 +176,14 @@ function lineRows(books: Books, report: Report, lines: readonly ReportLine[], wo
 /** The fuller export, from which a T2125 or a Schedule 125 can be completed: totals and workings, then every line. */
 export function accountantCsv(books: Books, range: DayRange, today: Day, words: AccountantWords): string {
   const report = buildReport(books, range);
-  const lines = reportLines(books, range);
   return csvText([
     ...aboutRows(books, range, today, words),
     ...formRows(books, report, words),
     ...salesTaxRows(report, words),
     ...periodRows(books, range, today, words),
     ...taxYearsTouching(range, books.business.fiscalYearStart).flatMap((year) => workingsRows(books, year, words)),
-    ...capitalRows(lines, words),
+    ...capitalRows(capitalLines(books, range), words),
     ...leftOutRows(books, report, words),
-    ...lineRows(books, report, lines, words),
+    ...lineRows(books, report, words),
   ]);
 }

@@ -16,7 +16,7 @@ export function workingsRows(books: Books, taxYear: number, { phrase, categoryNa
     value === null || value === undefined ? [] : [[phrase(key), value]];
   const money = (key: AccountantPhrase, cents: number): CsvRow => [phrase(key), { cents }];
   const costRows = (costs: readonly CategoryTotal[]): CsvRow[] =>
-    costs.map(({ category, amounts }) => [categoryName(category), { cents: amounts.businessCostCents }]);
+    costs.map(({ category, amounts }) => [categoryName(category.id), { cents: amounts.businessCostCents }]);
 
   function recordRows({ record, share }: RecordShare): CsvRow[] {
     const isHome = record.kind === "home";

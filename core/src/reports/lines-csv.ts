@@ -1,11 +1,11 @@
 import type { Books } from "../books/books";
 import type { DayRange } from "../calendar/day";
-import { type Category, formLineOf } from "../categories/catalogue";
+import { formLineOf } from "../categories/catalogue";
 import type { Structure } from "../records/business";
 import { type CsvRow, csvText } from "./csv";
 import { type ReportLine, reportLines } from "./lines";
 
-export type CategoryNamer = (category: Category) => string;
+export type CategoryNamer = (categoryId: string) => string;
 
 export const LINE_COLUMNS = [
   "date",
@@ -25,7 +25,7 @@ export function lineCells(line: ReportLine, structure: Structure, categoryName: 
   return [
     transaction.date,
     transaction.description,
-    categoryName(category),
+    categoryName(category.id),
     formLineOf(category, structure),
     { cents: amounts.amountCents },
     { cents: sign * portion.gstHstCents },

@@ -37,6 +37,7 @@ function PastPeriod({ period }: { period: FilingPeriod }) {
   const title = format.period(period);
   const net = netTax(t, format, netCents);
   const qstNet = qst && netTax(t, format, qst.netCents, "qst");
+  const amount = netCents < 0 ? t("taxes.refundOf", { amount: net.value }) : net.value;
   const status = t(`taxes.status.${standing}`);
   const details = [
     t("taxes.dueOn", { date: format.shortDay(next?.date ?? period.dueDate, today) }),
@@ -51,12 +52,12 @@ function PastPeriod({ period }: { period: FilingPeriod }) {
       <ListRow
         title={title}
         detail={detail}
-        spokenLabel={`${title}, ${net.label} ${net.value}, ${status}, ${detail}`}
+        spokenLabel={`${title}, ${detail}, ${amount}, ${status}`}
         onPress={() => openPeriod(period)}
         trailing={
           <View style={styles.trailing}>
             <AppText variant="strong" tone={netCents < 0 ? "positive" : "text"} figure>
-              {netCents < 0 ? t("taxes.refundOf", { amount: net.value }) : net.value}
+              {amount}
             </AppText>
             <Badge label={status} tone={TONES[standing]} />
           </View>
@@ -91,6 +92,6 @@ export function PastPeriods({ periods }: { periods: readonly FilingPeriod[] }) {
 }
 
 const styles = StyleSheet.create({
-  trailing: { alignItems: "flex-end", gap: 2, maxWidth: "55%" },
+  trailing: { alignItems: "flex-end", gap: 2, maxWidth: "45%" },
   buttons: { paddingHorizontal: 14, paddingBottom: SPACE.md },
 });

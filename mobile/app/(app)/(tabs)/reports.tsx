@@ -1,1 +1,1 @@
-export { MoreScreen as default } from "@/components/frame/MoreScreen";
+export { ReportsScreen as default } from "@/components/reports/ReportsScreen";

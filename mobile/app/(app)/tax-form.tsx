@@ -1,0 +1,1 @@
+export { TaxFormScreen as default } from "@/components/reports/TaxFormScreen";

@@ -1,0 +1,85 @@
+import type { DayRange } from "@tracker/core/calendar/day";
+import { formLineOf } from "@tracker/core/categories/catalogue";
+import { type DeductionBar, deductionBars } from "@tracker/core/reports/deduction-bars";
+import type { Report } from "@tracker/core/reports/report";
+import { formFor } from "@tracker/core/reports/tax-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { inCategories, opening } from "@/components/taxes/opening";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { Section } from "@/components/ui/Section";
+import { ShareBar } from "@/components/ui/ShareBar";
+import { Tappable } from "@/components/ui/Tappable";
+import { Workings } from "@/components/ui/Workings";
+import { useCategoryNames } from "@/lib/categories/use-category-names";
+import { useFormat } from "@/lib/i18n/format";
+import { useBooks } from "@/lib/store/books";
+import { SPACE } from "@/lib/theme/tokens";
+
+function Bar({ bar, largestCents, range }: { bar: DeductionBar; largestCents: number; range: DayRange }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { structure } = useBooks().business;
+  const { category, categories, amounts } = bar;
+  const name = useCategoryNames()(category.id);
+  const value = format.money(amounts.deductibleCents);
+  const line = formLineOf(category, structure);
+  const isWhole = amounts.amountCents === amounts.deductibleCents;
+  const spent = isWhole ? "" : t("reports.spent", { amount: format.money(amounts.amountCents) });
+  return (
+    <Tappable
+      label={`${name} ${line}: ${value} ${spent}`.trim()}
+      onPress={opening(range, inCategories(categories))}
+      style={styles.bar}
+    >
+      <View style={styles.words}>
+        <AppText variant="rowTitle" style={styles.name}>
+          {name}
+          <AppText variant="small" tone="secondary">{`  ${line}`}</AppText>
+        </AppText>
+        <AppText variant="strong" figure>
+          {value}
+        </AppText>
+      </View>
+      <ShareBar part={amounts.deductibleCents} whole={largestCents} />
+      {!isWhole && (
+        <AppText variant="small" tone="secondary">
+          {spent}
+        </AppText>
+      )}
+    </Tappable>
+  );
+}
+
+/** Expenses by category, with what each leaves to deduct after business use. */
+export function Deductions({ report: { expenses, totals, range } }: { report: Report }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const form = formFor(useBooks().business.structure);
+  const bars = deductionBars(expenses);
+  const largestCents = bars[0]?.amounts.deductibleCents ?? 0;
+  const total = { label: t("reports.totalDeductions"), value: format.money(totals.deductibleCents), total: true };
+  if (!bars.length) return null;
+  return (
+    <Section caption={`${t("reports.deductions")} · ${t(`reports.forms.${form}`)}`}>
+      <View>
+        <Card>
+          {bars.map((bar) => (
+            <Bar key={bar.category.id} bar={bar} largestCents={largestCents} range={range} />
+          ))}
+        </Card>
+        <View style={styles.joined}>
+          <Workings rows={[{ ...total, onPress: opening(range, inCategories(expenses)) }]} />
+        </View>
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: 6, paddingHorizontal: 14, paddingVertical: SPACE.md },
+  words: { flexDirection: "row", gap: SPACE.md },
+  name: { flex: 1 },
+  joined: { marginTop: -1 },
+});
