@@ -6,6 +6,7 @@ import { idOf } from "@tracker/core/sync/step";
 import { isPastKeeping, type Version } from "@tracker/core/sync/version";
 import { randomUUID } from "expo-crypto";
 import { useMemo } from "react";
+import { useWhileInView } from "../hooks/use-while-in-view";
 import type { BooksEngine } from "../sync/engine";
 import { type CommitOptions, NotSavedError, type Receipt } from "../sync/recorder";
 import { withBooks } from "./session";
@@ -20,7 +21,7 @@ export function useBooks(): Books;
 export function useBooks<Selected>(selector: (books: Books) => Selected): Selected;
 export function useBooks(selector: (books: Books) => unknown = whole): unknown {
   const select = useMemo(() => cachedBy(selector), [selector]);
-  return useShown(({ books }) => select(books));
+  return useWhileInView(useShown, ({ books }) => select(books));
 }
 
 export const currentBooks = (): Books => useShown.getState().books;
@@ -70,7 +71,7 @@ export function versionOf<T extends RecordType>(type: T, id: string): Version<T>
 export function useVersion<T extends RecordType>(type: T, id: string | undefined): Version<T> | undefined {
   // A version that is merged on the way out would be a new object at each reading.
   const read = useMemo(() => cachedBy((_shown: object) => (id ? versionOf(type, id) : undefined)), [type, id]);
-  return useShown(read);
+  return useWhileInView(useShown, read);
 }
 
 function lastDeletedFirst(a: Version, b: Version): number {
@@ -80,7 +81,7 @@ function lastDeletedFirst(a: Version, b: Version): number {
 
 /** The transactions that can still be restored. */
 export function useRecentlyDeleted(): Version<"transaction">[] {
-  const deleted = useShown((shown) => shown.deleted);
+  const deleted = useWhileInView(useShown, (shown) => shown.deleted);
   const engine = useShown((shown) => shown.engine);
   return useMemo(() => {
     const now = engine?.now() ?? 0;

@@ -3,7 +3,7 @@ import { type Cache, FIRST_MARKS, type Manifest, type Marks, type ShardEntry } f
 import type { ListAddress } from "./cache-keys";
 import { Ledger } from "./ledger";
 import { Outbox, type Refusal } from "./outbox";
-import { BASE_SHARD, inLoadingOrder, isUnsorted, REFUSED_SHARD } from "./shards";
+import { BASE_SHARD, inLoadingOrder, isUnsorted, REFUSED_SHARD, shareRepeatedTexts } from "./shards";
 import { Turns } from "./turns";
 
 type ChangedShards = Map<string, readonly (Version | Refusal)[]>;
@@ -90,6 +90,7 @@ export class Replica {
       shard.name === REFUSED_SHARD
         ? await this.cache.read<Refusal>(shard, (refusals) => refusals.forEach((one) => this.outbox.setAside(one)))
         : await this.cache.read<Version>(shard, (versions) => {
+            shareRepeatedTexts(versions);
             for (const version of versions) this.ledger.load(version, shard.name);
           });
     if (isWhole) return;

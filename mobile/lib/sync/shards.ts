@@ -2,6 +2,7 @@ import { monthOf } from "@tracker/core/calendar/day";
 import type { RecordType } from "@tracker/core/records/record-types";
 import type { Transaction } from "@tracker/core/records/transaction";
 import { isDeleted, type Version } from "@tracker/core/sync/version";
+import { awaitsSorting } from "@tracker/core/transactions/sorting";
 import type { ShardEntry } from "./cache";
 
 /** The business, its accounts and the other small records, which every screen needs. */
@@ -21,8 +22,10 @@ export function shardOf(version: Version): string {
   return transaction ? monthOf(transaction.date) : "erased";
 }
 
-export const isUnsorted = (version: Version | undefined): boolean =>
-  version !== undefined && !isDeleted(version) && transactionOf(version)?.classification === "unsorted";
+export function isUnsorted(version: Version | undefined): boolean {
+  const transaction = version && !isDeleted(version) && transactionOf(version);
+  return transaction ? awaitsSorting(transaction) : false;
+}
 
 const isMonth = (name: string) => /^\d/.test(name);
 
@@ -30,4 +33,21 @@ const isMonth = (name: string) => /^\d/.test(name);
 export function inLoadingOrder(shards: readonly ShardEntry[]): ShardEntry[] {
   const months = shards.filter(({ name }) => isMonth(name)).sort((a, b) => (a.name < b.name ? 1 : -1));
   return [...months, ...shards.filter(({ name }) => !isMonth(name))];
+}
+
+const OFTEN_REPEATED = ["accountId", "categoryId", "createdAt", "updatedAt", "writeId"] as const;
+
+/** `JSON.parse` makes a copy of a text for every row that holds it, where one copy will do. */
+export function shareRepeatedTexts(parsed: readonly Version[]): void {
+  const texts = new Map<unknown, unknown>();
+  for (const version of parsed) {
+    const row: Record<string, unknown> | undefined = transactionOf(version);
+    if (!row) continue;
+    Object.assign(version, { type: "transaction", id: row.id });
+    for (const field of OFTEN_REPEATED) {
+      const shared = texts.get(row[field]);
+      if (shared) row[field] = shared;
+      else texts.set(row[field], row[field]);
+    }
+  }
 }
