@@ -8,7 +8,7 @@ import type { TransactionsQuery } from "@/lib/navigation/destinations";
 import { opening } from "./opening";
 
 const RETURN_LINES = [
-  { line: "101", cents: (figures: ReturnFigures) => figures.salesCents, query: { flag: "income" } },
+  { line: "101", cents: (figures: ReturnFigures) => figures.salesCents, query: { flag: "sales" } },
   { line: "105", cents: (figures: ReturnFigures) => figures.collectedCents, query: { flag: "tax-collected" } },
   { line: "108", cents: (figures: ReturnFigures) => figures.itcCents, query: { flag: "tax-paid" } },
   { line: "109", cents: (figures: ReturnFigures) => figures.netCents, query: {} },
