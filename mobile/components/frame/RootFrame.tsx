@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { DialogHost } from "@/components/ui/DialogHost";
 import { ICON_FONT } from "@/components/ui/Icon";
+import { clearSharedFiles } from "@/lib/device/share-file";
 import { useReminderSchedule } from "@/lib/reminders/use-reminders";
 import { useBooksStatus } from "@/lib/store/books";
 import { startSession, useSession } from "@/lib/store/session";
@@ -24,6 +25,8 @@ export function RootFrame() {
 
   useEffect(() => void startSession(), []);
   useReminderSchedule();
+  // Exported files are not encrypted, so they go at each start and each sign-out.
+  useEffect(() => clearSharedFiles(), [isSignedIn]);
   useEffect(() => {
     if (!isStarting) SplashScreen.hide();
   }, [isStarting]);

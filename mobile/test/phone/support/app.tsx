@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { Picker } from "@react-native-picker/picker";
 import { act, cleanup, configure, fireEvent, render, screen } from "@testing-library/react-native";
 import { noonOf } from "@tracker/core/calendar/day";
-import { ExpoRoot } from "expo-router";
+import { ExpoRoot, router } from "expo-router";
 import { getMockContext } from "expo-router/build/testing-library/mock-config";
 import { fork } from "node:child_process";
 import { randomUUID } from "node:crypto";
@@ -54,19 +54,20 @@ afterEach(async () => {
 afterAll(() => serverProcess.disconnect());
 
 /** Renders the whole app, with its real routes, store and device modules. */
-export function launchApp(location = "/") {
-  render(<ExpoRoot context={getMockContext(join(__dirname, "../../../app"))} location={location} />);
+export function launchApp() {
+  render(<ExpoRoot context={getMockContext(join(__dirname, "../../../app"))} />);
 }
 
 /** Gives a new user these records on the server, signs in, and launches the app. */
-export async function openBooks(records = {}, location = "/") {
+export async function openBooks(records = {}, location?: string) {
   const email = `owner-${randomUUID()}@example.com`;
   const { token } = await onServer("signUp", email, PASSWORD);
   await onServer("upload", token, recordsToUpload(records));
   await logIn(email, PASSWORD);
   await syncNow();
-  launchApp(location);
+  launchApp();
   await screen.findAllByRole("heading");
+  if (location) await act(async () => router.navigate(location));
   return { email, token };
 }
 
