@@ -10,5 +10,6 @@ test.each(SAMPLES)("%s gives its expected rows", (name) => {
       description: expect.stringContaining(descriptionContains),
     })),
   );
+  expect(rows[0]?.account.type ?? expected.accountType).toBe(expected.accountType);
   expect(skipped).toMatchObject(expected.skipped);
 });

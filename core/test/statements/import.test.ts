@@ -126,11 +126,16 @@ test("a file's accounts go to the ones with their digits, or to new ones", () =>
 });
 
 test("of two accounts with one layout, a file goes to the one that holds its rows", () => {
-  const ledger = aLedger({ accounts: [anAccount({ id: "chequing" }), anAccount({ id: "visa" })] });
-  importFile(ledger, fixture("td-chequing.csv"), { into: "chequing" });
-  importFile(ledger, fixture("td-visa.csv"), { into: "visa" });
-  expect(plan(ledger, fixture("td-visa.csv")).accounts[0].account.id).toBe("visa");
-  expect(plan(ledger, fixture("td-chequing.csv")).accounts[0].account.id).toBe("chequing");
+  const ledger = aLedger({ accounts: [anAccount({ id: "first" }), anAccount({ id: "second" })] });
+  const files = { first: csv(COFFEE), second: csv("2026-03-01,ESSO,40") };
+  for (const [into, file] of Object.entries(files)) importFile(ledger, file, { into });
+  for (const [id, file] of Object.entries(files)) expect(plan(ledger, file).accounts[0].account.id).toBe(id);
+});
+
+test("a TD card's file does not go to the TD chequing account, whose columns it shares", () => {
+  const ledger = aLedger();
+  importFile(ledger, fixture("td-chequing.csv"));
+  expect(plan(ledger, fixture("td-visa.csv")).accounts).toMatchObject([{ isNew: true, account: { type: "credit" } }]);
 });
 
 test("choices are remembered for that account and layout alone", () => {

@@ -1,4 +1,5 @@
 import { openAccounts } from "@tracker/core/accounts/accounts";
+import { accountsToRelink } from "@tracker/core/banks/linked-accounts";
 import type { Books } from "@tracker/core/books/books";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,7 +13,7 @@ import { Section } from "@/components/ui/Section";
 import { showToast } from "@/components/ui/toasts";
 import { refreshLinkedAccounts } from "@/lib/banks/refresh";
 import { openImport, openLinkAccount } from "@/lib/navigation/destinations";
-import { useBooks } from "@/lib/store/books";
+import { currentBooks, useBooks } from "@/lib/store/books";
 import { useSyncStatus } from "@/lib/store/sync-status";
 import { AccountFormPanel } from "./AccountFormPanel";
 import { AccountRow } from "./AccountRow";
@@ -34,7 +35,8 @@ export function AccountsScreen() {
     setRefreshing(true);
     const { added, failed } = await refreshLinkedAccounts();
     setRefreshing(false);
-    if (!failed) showToast({ text: t("accounts.refreshed", { count: added }) });
+    const isAnyExpired = accountsToRelink(currentBooks().accounts).length > 0;
+    if (added > 0 || !(failed || isAnyExpired)) showToast({ text: t("accounts.refreshed", { count: added }) });
   }
 
   return (

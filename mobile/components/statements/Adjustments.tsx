@@ -8,7 +8,9 @@ import { SelectField } from "@/components/ui/SelectField";
 import type { ImportDraft } from "@/lib/banks/use-import-draft";
 import { DateOrderChoice } from "./questions";
 
-const LONGEST_EXAMPLE = 24;
+const LONGEST_EXAMPLE = 20;
+
+const shortened = (text: string) => (text.length > LONGEST_EXAMPLE ? `${text.slice(0, LONGEST_EXAMPLE)}…` : text);
 
 export function Adjustments({ draft }: { draft: ImportDraft }) {
   const { t } = useTranslation();
@@ -17,7 +19,7 @@ export function Adjustments({ draft }: { draft: ImportDraft }) {
   const { table, outIsPositive } = plan.statement;
   const columns = (table?.columns ?? []).map(({ name, example }, position) => ({
     value: position,
-    label: [name || t("statements.adjust.column", { number: position + 1 }), example.slice(0, LONGEST_EXAMPLE)]
+    label: [name || t("statements.adjust.column", { number: position + 1 }), shortened(example)]
       .filter(Boolean)
       .join(" · "),
   }));

@@ -26,6 +26,8 @@ export interface BareLayout extends BankLayout {
   readonly width: readonly [number, number];
   /** Cells that tell it from a layout with the same columns. */
   readonly marks?: Readonly<Record<number, RegExp>>;
+  /** A balance in this column grows with spending. */
+  readonly owedAt?: number;
 }
 
 const bank = (institution: string) => ({ institution, type: "chequing" }) as const;
@@ -89,6 +91,7 @@ const OUT_THEN_IN = { date: [0], description: [1], out: [2], in: [3] };
 /** Downloads without a header. The first that fits is taken. */
 export const BARE_LAYOUTS: readonly BareLayout[] = [
   { ...card("CIBC"), columns: { ...OUT_THEN_IN, card: [4] }, width: [5, 5], marks: { 4: /[*x]{2}/i } },
+  { ...card("TD"), columns: OUT_THEN_IN, width: [5, 5], owedAt: 4, monthFirst: true },
   { ...bank("TD"), columns: OUT_THEN_IN, width: [5, 5], marks: { 4: /\d/ }, monthFirst: true },
   { ...bank("CIBC"), columns: OUT_THEN_IN, width: [4, 4] },
   {

@@ -60,7 +60,13 @@ function bareTable(allLines: readonly Line[]): Table {
   const lastUsed = Math.max(...Object.values(columns).flat());
   const width = layout?.width[1] ?? Math.max(usual?.cells.length ?? widest, lastUsed + 1);
   const header = isHeadings ? above : undefined;
-  const layoutKey = keyOf(layout?.institution ?? "", width, ...(columns.date ?? []), ...(header?.cells ?? []));
+  const layoutKey = keyOf(
+    layout?.institution ?? "",
+    layout?.type ?? "",
+    width,
+    ...(columns.date ?? []),
+    ...(header?.cells ?? []),
+  );
   return {
     lines: header ? lines.slice(lines.indexOf(header) + 1) : lines,
     header,

@@ -13,8 +13,22 @@ function fillsOneSide(line: Line, sides: readonly number[]): boolean {
   return filled.length > 0 && !amounts.includes(undefined) && amounts.filter(Boolean).length <= 1;
 }
 
-function fits({ columns, width: [fewest, most], marks = {} }: BareLayout, sample: readonly Line[]): boolean {
+const neighbours = (sample: readonly Line[]) =>
+  sample.slice(1).map((line, index) => [sample[index] ?? line, line] as const);
+
+function growsWithSpending(sample: readonly Line[], { out, in: moneyIn }: Columns, position: number): boolean {
+  const spent = (line: Line) => (centsIn(firstFilled(line, out)) ?? 0) - (centsIn(firstFilled(line, moneyIn)) ?? 0);
+  const balance = (line: Line) => centsIn(line.cells[position]) ?? NaN;
+  const follows = (sign: number, later: Line, earlier: Line) =>
+    balance(later) - balance(earlier) === sign * spent(later);
+  const steps = (sign: number) =>
+    neighbours(sample).filter(([a, b]) => follows(sign, a, b) || follows(sign, b, a)).length;
+  return steps(1) > steps(-1);
+}
+
+function fits({ columns, width: [fewest, most], marks = {}, owedAt }: BareLayout, sample: readonly Line[]): boolean {
   const { date, description = [], fallback = [], amount, out = [], in: moneyIn = [] } = columns;
+  if (owedAt !== undefined && !growsWithSpending(sample, columns, owedAt)) return false;
   // A signed amount with a trailing separator is not a column of withdrawals.
   if (!amount && holdsForMost(sample, (line) => (centsIn(firstFilled(line, out)) ?? 0) < 0)) return false;
   return (
@@ -36,8 +50,7 @@ export const bareLayoutOf = (sample: readonly Line[]): BareLayout | undefined =>
 
 /** A balance moves from row to row by another column's amount. */
 function isBalance(sample: readonly Line[], position: number, others: readonly number[]): boolean {
-  const steps = sample.slice(1).map((line, index) => [sample[index] ?? line, line]);
-  return holdsForMost(steps, (pair) => {
+  return holdsForMost(neighbours(sample), (pair) => {
     const [before = NaN, after = NaN] = pair.map(({ cells }) => centsIn(cells[position]));
     const amounts = pair.flatMap((line) => cellsAt(line, others)).map((cell) => Math.abs(centsIn(cell) ?? NaN));
     return amounts.includes(Math.abs(after - before));
