@@ -106,7 +106,7 @@ export class OpenBooks {
 }
 
 /** The key goes first: without it, whatever a crash leaves behind cannot be read. */
-async function eraseBooks(): Promise<void> {
+export async function eraseBooks(): Promise<void> {
   await destroyCacheKey();
   await clearCache(storage);
 }

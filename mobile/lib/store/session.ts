@@ -1,11 +1,12 @@
 import type { SignInReply, User } from "@tracker/core/sync/wire";
 import { create } from "zustand";
+import { ApiError } from "../api/api-error";
 import { deleteCloudData, postCode, postCodeRequest, postLogout, postPassword } from "../api/auth";
 import { authorize } from "../api/client";
 import { deleteSecret, readSecret, writeSecret } from "../device/secrets";
 import { NotSavedError } from "../sync/recorder";
 import { Turns } from "../sync/turns";
-import { OpenBooks } from "./open-books";
+import { eraseBooks, OpenBooks } from "./open-books";
 import type { RunningBooks } from "./running-books";
 import { syncStatusStore } from "./state";
 
@@ -21,6 +22,8 @@ interface Session {
 export const useSession = create<Session>(() => ({ status: "starting", user: undefined, signedOutBecause: undefined }));
 
 let active: (SignInReply & { books: OpenBooks; withdrawToken(): void }) | undefined;
+/** If the reply to a deletion is lost, the 401 that follows is what confirms it. */
+let tokenAskedToDelete: string | undefined;
 const transitions = new Turns();
 const tokenChanges = new Turns();
 
@@ -33,7 +36,8 @@ async function leave({ erase = false, because }: { erase?: boolean; because?: Se
   const left = active;
   active = undefined;
   try {
-    await left?.books.close({ erase });
+    if (left) await left.books.close({ erase });
+    else if (erase) await eraseBooks();
   } finally {
     left?.withdrawToken();
     useSession.setState({ status: "signed-out", user: undefined, signedOutBecause: because });
@@ -71,7 +75,7 @@ async function expire(token: string): Promise<void> {
     if (stored && stored.token !== token) return enter(stored);
     // A token that cannot be deleted is refused again at the next start.
     await deleteSecret(SESSION_SECRET).catch(() => undefined);
-    return leave({ because: "expired" });
+    return leave(token === tokenAskedToDelete ? { erase: true } : { because: "expired" });
   });
 }
 
@@ -130,7 +134,11 @@ export async function signOut(): Promise<void> {
 /** The device is cleared only once the server has deleted its copy. */
 export async function deleteAllData(): Promise<void> {
   await tokenChanges.take(async () => {
-    await deleteCloudData();
+    const token = active?.token;
+    await deleteCloudData().catch((fault: unknown) => {
+      if (fault instanceof ApiError && fault.code === "unreachable") tokenAskedToDelete = token;
+      throw fault;
+    });
     await clearDevice();
   });
 }
