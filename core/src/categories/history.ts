@@ -3,7 +3,7 @@ import { cachedBy } from "../books/cached";
 import type { Direction, TaxChoice, Transaction } from "../records/transaction";
 import { categoriesById } from "./catalogue";
 import { merchantOf, type Reading, readingOf } from "./merchant";
-import { lettersOf, wordsOf } from "./phrases";
+import { lettersByLine, lettersOf, MIN_CUT_LETTERS, wordsOf } from "./phrases";
 
 export interface LastChoice {
   readonly classification: "business" | "personal";
@@ -16,7 +16,6 @@ export interface LastChoice {
 }
 
 const MAX_TIMES_RUNNING = 50;
-const CLUE_LETTERS = 5;
 
 const isChoice = ({ classification, categoryId, parts }: Transaction) =>
   !parts?.length && (classification === "personal" || (classification === "business" && categoryId !== null));
@@ -25,22 +24,24 @@ const monthIndex = cachedBy((month: MonthOfTransactions) => {
   const rows = month.filter(isChoice);
   return {
     rows,
-    letters: rows.map(({ description }) => lettersOf(description)),
+    lines: lettersByLine(rows.map(({ description }) => description)),
     byMerchant: new Map<string, Transaction[]>(),
   };
 });
 
-/** Letters that any description of this merchant holds. Looking for them spares reading every other description. */
-function cluesTo({ chain, payee }: Reading): string[] {
-  return (chain?.spellings ?? [wordsOf(payee.name)[0] ?? ""]).map((letters) => letters.slice(0, CLUE_LETTERS));
+/** Letters that every description of this merchant holds. Looking for them spares reading all the others. */
+function cluesTo({ chain, payee, merchant }: Reading): readonly string[] {
+  if (chain) return chain.spellings.map((letters) => letters.slice(0, MIN_CUT_LETTERS));
+  return [payee.kind === "e-transfer" ? (wordsOf(payee.name)[0] ?? "") : lettersOf(merchant.key.split(":")[0] ?? "")];
 }
 
 function choicesIn(month: MonthOfTransactions, reading: Reading): readonly Transaction[] {
-  const { rows, letters, byMerchant } = monthIndex(month);
+  const { rows, lines, byMerchant } = monthIndex(month);
   const { key } = reading.merchant;
   let choices = byMerchant.get(key);
   if (!choices) {
-    const clues = cluesTo(reading);
+    const clues = cluesTo(reading).filter((clue) => lines.includes(clue));
+    const letters = clues.length > 0 ? lines.split("\n") : [];
     choices = rows
       .filter((row, at) => clues.some((clue) => letters[at]?.includes(clue)) && merchantOf(row.description).key === key)
       .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));

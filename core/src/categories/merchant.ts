@@ -65,14 +65,25 @@ function read(description: string): Reading {
 
 const readings = new Map<string, Reading>();
 
-export function readingOf(description: string): Reading {
+function remembered(description: string, work: (description: string) => Reading): Reading {
   let reading = readings.get(description);
   if (!reading) {
     if (readings.size >= MAX_REMEMBERED) readings.clear();
-    reading = read(description);
+    reading = work(description);
     readings.set(description, reading);
   }
   return reading;
 }
+
+/** A store's or a reference number that ends the text, or follows "#". Rows that differ only in it are read once. */
+const CHANGING_NUMBER = /(?:#\s?\d{3,}|[\s*-]\d{4,}$)/g;
+
+function readByShape(description: string): Reading {
+  const shape = description.replace(CHANGING_NUMBER, (number) => number.replace(/\d/g, "0"));
+  const reading = shape === description ? undefined : remembered(shape, read);
+  return reading && !reading.merchant.name.includes("000") ? reading : read(description);
+}
+
+export const readingOf = (description: string): Reading => remembered(description, readByShape);
 
 export const merchantOf = (description: string): Merchant => readingOf(description).merchant;

@@ -31,7 +31,8 @@ const [eTransferWords, trailingWords] = [setOf(E_TRANSFER_WORDS), setOf(TRAILING
 const MAX_CITY_WORDS = 3;
 const NUMBERED_COMPANY = /^\d[\d-]{5,} (?:ontario|ont|alberta|ab|b\.?c|canada|quebec|qc|manitoba|sask|n\.?[bs])/i;
 const LEADING_STORE_NUMBER = /^(?:#\s?\d+|0\d+|\d{4,})[\s-]+(?=[a-z])/i;
-const REFERENCE = /\s{2,}|\s?#|\s[a-z]{0,3}-?\d[\d-]{2,}|\s\S*\d\S*\d\S*\d|[-*/]?\d{3,}|\s?\*+\s?\S*\d|\s[@(]/i;
+const REFERENCE =
+  /\s{2,}|\s?#|\s[a-z]{0,3}-?\d[\d-]{2,}|\s\S*\d\S*\d\S*\d|[-*/]?\d{3,}|\s?\*+\s?\S*\d|\/[a-z]?\d[a-z\d]{5}|\s[@(]/i;
 
 /** One letter for each, so that a place found in the folded text is the same place in the original. */
 const foldInPlace = (text: string) => text.replace(/[^ -~]/g, (letter) => foldText(letter)[0] ?? " ").toLowerCase();

@@ -16,6 +16,14 @@ export function wordsOf(text: string): string[] {
 
 export const lettersOf = (text: string): string => foldText(text).replace(/[^a-z\d\u0100-\u1fff\u3040-\ud7ff]+/g, "");
 
+/** The letters of each text, one a line. One pass over a month's descriptions is much quicker than one for each. */
+export function lettersByLine(texts: readonly string[]): string {
+  return foldText(texts.map((text) => text.replaceAll("\n", " ")).join("\n")).replace(
+    /[^\na-z\d\u0100-\u1fff\u3040-\ud7ff]+/g,
+    "",
+  );
+}
+
 export function runOf(text: string): Run {
   const words = wordsOf(text);
   let end = 0;
@@ -35,11 +43,13 @@ export interface Found<Meaning> {
   readonly missing: number;
 }
 
-const BUCKET_LETTERS = 2;
+/** Phrases are filed under their first letters. None has fewer than two. */
+const BUCKET_LETTERS = 3;
 /** A shorter phrase turns up by chance at the start of longer words. */
 const MIN_RUN_ON_LETTERS = 7;
-const MIN_CUT_LETTERS = 9;
+export const MIN_CUT_LETTERS = 9;
 const MIN_WORD_LETTERS = 3;
+const NO_PHRASES: readonly never[] = [];
 
 function sharedLength(letters: string, start: number, phrase: string): number {
   let length = 0;
@@ -78,13 +88,17 @@ export function phraseFinder<Meaning>(listPhrases: () => readonly Phrase<Meaning
   return (run: Run, cutAt: number): Found<Meaning>[] => {
     buckets ??= fillBuckets();
     const found: Found<Meaning>[] = [];
-    for (const start of [0, ...run.wordEnds]) {
-      for (const { letters, meaning } of buckets.get(run.letters.slice(start, start + BUCKET_LETTERS)) ?? []) {
-        const length = sharedLength(run.letters, start, letters);
-        if (isCredible(run, start, length, letters, cutAt)) {
-          found.push({ meaning, start, end: start + length, missing: letters.length - length });
+    let start = 0;
+    for (const wordEnd of run.wordEnds) {
+      for (let lead = BUCKET_LETTERS - 1; lead <= BUCKET_LETTERS && start + lead <= run.letters.length; lead += 1) {
+        for (const { letters, meaning } of buckets.get(run.letters.slice(start, start + lead)) ?? NO_PHRASES) {
+          const length = sharedLength(run.letters, start, letters);
+          if (isCredible(run, start, length, letters, cutAt)) {
+            found.push({ meaning, start, end: start + length, missing: letters.length - length });
+          }
         }
       }
+      start = wordEnd;
     }
     return found.sort((a, b) => a.start - b.start || b.end - a.end || a.missing - b.missing);
   };

@@ -47,6 +47,11 @@ const DISTINCT_LETTERS = 8;
 
 const verdictOf = ({ meaning }: Found<Spelling>) => meaning.listed.verdict;
 
+const isDistinct = ({ start, end }: Found<Spelling>) => end - start >= DISTINCT_LETTERS;
+/** Campuses, airports and hospitals put their own name before that of a food chain. */
+const isFoodCounter = (found: Found<Spelling>) =>
+  verdictOf(found) === "meals" && found.end - found.start >= DISTINCT_LETTERS - 2;
+
 export interface Recognized {
   /** The chain that the payee is, if it is one. */
   readonly chain?: Listed;
@@ -90,10 +95,9 @@ export function recognize(payee: Payee): Recognized {
   const { nameStart, find } = finderFor(payee);
   // People share names with chains and with short words, so an e-transfer is judged by long words alone.
   const isPerson = payee.kind === "e-transfer";
-  const isDistinct = ({ start, end }: Found<Spelling>) => end - start >= DISTINCT_LETTERS;
   const chains = isPerson ? [] : find(findMerchants);
   const leading = chains.find(({ start }) => start <= nameStart);
-  const chain = leading ?? chains.find(isDistinct);
+  const chain = leading ?? chains.find((found) => isDistinct(found) || isFoodCounter(found));
   const decisive = find(findDecisiveWords).find(({ start, end }) => !chain || start >= chain.end || end > chain.end);
   const telltales = decisive || chain ? [] : find(findTelltaleWords).filter((word) => !isPerson || isDistinct(word));
   const found = decisive ?? chain ?? telltales.find((word) => verdictOf(word) === "none") ?? telltales[0];

@@ -23,13 +23,17 @@ const usageIn = cachedBy((month: MonthOfTransactions): ReadonlyMap<string, Usage
 });
 
 /** Far enough back for someone who sorts a whole year at tax time. */
-const RECENT_MONTHS = 18;
+const RECENT_ROWS = 2_000;
 
 /** The latest choice first. */
 export function recentCategoryIds(books: Books): string[] {
-  const chosen = [...books.transactionsByMonth.values()]
-    .slice(0, RECENT_MONTHS)
-    .flatMap((month) => [...usageIn(month)]);
+  const chosen: [string, Usage][] = [];
+  let rows = 0;
+  for (const month of books.transactionsByMonth.values()) {
+    chosen.push(...usageIn(month));
+    rows += month.length;
+    if (rows >= RECENT_ROWS) break;
+  }
   chosen.sort(([, a], [, b]) => Date.parse(b.lastChosenAt) - Date.parse(a.lastChosenAt));
   return [...new Set(chosen.map(([id]) => id))];
 }

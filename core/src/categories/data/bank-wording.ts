@@ -34,9 +34,9 @@ export const E_TRANSFER = new RegExp(
 export const RBC_REFERENCE =
   /^E-TRANSFER (?:(?:SENT|CANCEL|REQUEST FULFILLED).* ([A-HJ-NP-Z]{6})|(?:RECEIVED|- AUTODEPOSIT).* (CA[A-HJ-NP-Z]{6}))$/;
 
-/** A bill payment to a credit card, whoever issued it. */
+/** A bill payment to a credit card, whoever issued it, or Scotiabank's line for one on the card. */
 export const CARD_BILL =
-  /^(?!.*(?:visa deb|\bfee))(?=.*\b(?:payment|paiement|pmt|pymt|bpy|fund tr)\b).*\b(?:visa|master ?ca?r?d|m\/?c|amex|credit card)\b/;
+  /from - \*{3}|^(?!.*(?:visa deb|\bfee))(?=.*\b(?:payment|paiement|pmt|pymt|bpy|fund tr)\b).*\b(?:visa|master ?ca?r?d|m\/?c|amex|credit card)\b/;
 
 /** The words around a person's name on an e-transfer. */
 export const E_TRANSFER_WORDS = `

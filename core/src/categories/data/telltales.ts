@@ -14,7 +14,7 @@ eatery, diner, grill, grille, steakhouse, shawarma, burger, burgers, ramen, taqu
   "home-insurance": `home insurance, tenant insurance, condo insurance, assurance habitation`,
   "bank-fees": `
 monthly fee, monthly account fee, monthly plan fee, monthly plan, account fee, acct fee, plan fee, annual fee, service charge, service charges, serv chg, stop payment, bank fee, bank fees, bank charge, banking fee,
-transaction fee, transfer fee, tfr fee, trf fee, interac fee, atm fee, abm fee, withdrawal fee, network fee, nsf, overdraft fee, overdraft protection, od protection, overdraft handling, overlimit, over limit fee,
+transaction fee, transfer fee, tfr fee, trf fee, interac fee, atm fee, abm fee, withdrawal fee, network fee, nsf, overdraft fee, overdraft protection, od protection, overdraft handling, overdrawn handling, podp fee, odp fee, overlimit, over limit fee,
 cash advance fee, cash adv fee, statement fee, paper stmt, wire fee, draft fee, conversion fee, fx fee, foreign exchange fee, card fee, merchant fee, processing fee, stripe fee, square fee, paypal fee,
 membership fee installment, performance plan, premium plan, practical plan, ~plus plan, passbook fee, chq fee, cheque fee, deposit fee, item fee, dishonoured, cheque order, chq order, bal rebate, fee rebate, ~fee, ~fees, ~frais,
 frais mensuels, frais gestion, frais interac, frais de conversion, frais de decouvert, frais fixes, frais de service, frais bancaires, frais annuels, frais dutilisation, frais de forfait, frais de virement, frais de transaction, frais dadministration, frais de guichet`,
@@ -82,7 +82,7 @@ e juice, ecigs, essence of, flowers, florist, market, supermart, produce, butche
 /** The last resort: letters that tell even in the middle of a word, as in "CAFECLUB" or "MRSUSHI". */
 export const INSIDE_WORDS: readonly (readonly [RegExp, Verdict])[] = [
   [
-    /sushi|pizz|coffee|\bcaff?e|cafe\b|burge|souvl|\btaco|burrit|shawa?rma|\bresta|bistro|noodle|ramen|donut|poutin|bakery|bbq|\bpokey/,
+    /sushi|pizz|coffee|\bcaff?e|cafe\b|burge|zakaya|gelat|souvl|\btaco|burrit|shawa?rma|\bresta|bistro|noodle|ramen|donut|poutin|bakery|bbq|\bpokey/,
     "meals",
   ],
   [/\bparkin|parking\b|\bpkg\b/, "vehicle-parking"],

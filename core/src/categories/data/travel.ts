@@ -11,7 +11,7 @@ Air China, Aeromexico, Qantas, ZIPAIR, Japan Airlines, All Nippon, Philippine Ai
 Orléans Express, Limocar, Intercar, Maritime Bus, Red Arrow, Ebus, Rider Express, Busbud, Poparide, Amigo Express|kangaride,
 BC Ferries|bcf, Hullo, Marine Atlantic, Bay Ferries, Northumberland Ferries, Société des traversiers,
 Uber|ubr|ubertrip|uber trip|uber canada, Lyft, ~Hopp, Uride, Téo Taxi, Beck Taxi, Co-op Cabs, Yellow Cab, Black Top, Blue Line Taxi, Checker Cabs,
-PRESTO, Metrolinx, GO Transit, UP Express|union pearson, TTC, MiWay, YRT, OC Transpo, Grand River Transit|grt, ~HSR, Züm,
+PRESTO|~pres, Metrolinx, GO Transit, UP Express|union pearson, TTC, MiWay, YRT, OC Transpo, Grand River Transit|grt, ~HSR, Züm,
 TransLink, ~Compass|compass vending|compass account|compass card|compass web|compass autoload|compass retail|compass walk, BC Transit, Umo,
 Calgary Transit, Edmonton Transit|ets, Arc Transit|arc card, Winnipeg Transit|peggo, Halifax Transit, Metrobus,
 STM, STL, RTL, ~RTC|rtc quebec, STO, ~exo, ARTM, ~OPUS|chrono opus|carte opus, ~REM, BIXI, Bike Share, Mobi Bike, ~Lime|lime ride, Bird Canada, Neuron Mobility,
