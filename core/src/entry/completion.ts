@@ -1,14 +1,12 @@
 import type { Books, MonthOfTransactions } from "../books/books";
 import { cachedBy } from "../books/cached";
 import { categoriesById } from "../categories/catalogue";
-import type { LastChoice } from "../categories/history";
 import { merchantOf } from "../categories/merchant";
 import type { Direction, Transaction } from "../records/transaction";
 import { foldText } from "../text/fold";
+import { PERSONAL, type Sorting } from "../transactions/sorting";
 import { editAt } from "./edits";
 import type { EntryContext, EntryValues } from "./values";
-
-export type Sorting = Omit<LastChoice, "timesRunning">;
 
 export interface Completion {
   readonly description: string;
@@ -32,7 +30,7 @@ function startsAWord(text: string, start: string): boolean {
 function sortingOf(row: Transaction, books: Books): Sorting | null {
   const { classification, categoryId, businessUsePct, taxChoice = null } = row;
   if (row.parts?.length || classification === "unsorted") return null;
-  if (classification === "personal") return { classification, categoryId: null, businessUsePct: 100, taxChoice: null };
+  if (classification === "personal") return PERSONAL;
   const category = categoriesById(books.categories).get(categoryId ?? "");
   return category && !category.own?.hidden ? { classification, categoryId, businessUsePct, taxChoice } : null;
 }

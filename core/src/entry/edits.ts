@@ -1,4 +1,5 @@
 // What one change in the form does to the other fields.
+import { openAccounts } from "../accounts/accounts";
 import type { Day } from "../calendar/day";
 import { categoriesById } from "../categories/catalogue";
 import { sharedBy } from "../deductions/line";
@@ -11,7 +12,6 @@ import { isRegisteredOn } from "../sales-tax/registration";
 import { type TaxOption, taxOptions, withTaxChoice } from "../sales-tax/suggestion";
 import { isDay } from "./schema";
 import {
-  accountsInUse,
   type Entry,
   type EntryContext,
   type EntryValues,
@@ -59,7 +59,11 @@ function taxAfter(before: PortionValues, change: Partial<PortionValues>, decimal
 }
 
 /** The homes or vehicles that could share this portion on a day. */
-export function recordsFor({ categoryId }: PortionValues, day: Day, { books }: EntryContext): RecordShare[] {
+export function recordsFor(
+  { categoryId }: Pick<PortionValues, "categoryId">,
+  day: Day,
+  { books }: EntryContext,
+): RecordShare[] {
   const kind = sharedBy(categoriesById(books.categories).get(categoryId ?? ""));
   return kind ? recordsServing(books, kind, day) : [];
 }
@@ -71,7 +75,7 @@ function dropStaleRecord<Values extends PortionValues>(values: Values, day: Day,
     : { ...values, useRecordId: null };
 }
 
-export function editPortion<Values extends PortionValues>(
+function editPortion<Values extends PortionValues>(
   before: Values,
   change: Partial<PortionValues>,
   day: Day,
@@ -109,7 +113,7 @@ export function editAt(
 /** The same purchase again, today. */
 export function duplicateValues(entry: Entry, context: EntryContext): EntryValues {
   const { books, today, decimalMark } = context;
-  const isInUse = accountsInUse(books).some(({ id }) => id === entry.accountId);
+  const isInUse = openAccounts(books.accounts).some(({ id }) => id === entry.accountId);
   const accountId = isInUse ? entry.accountId : usualAccountId(books);
   return withDate({ ...valuesOf(entry, decimalMark), accountId }, today, context);
 }

@@ -1,3 +1,4 @@
+import { openAccounts } from "../accounts/accounts";
 import type { Books } from "../books/books";
 import { autoCreate, type Change, edit } from "../books/change";
 import { type Day, monthOf, plusMonths } from "../calendar/day";
@@ -9,7 +10,7 @@ import type { Draft } from "../records/record-types";
 import { type Portion, portionFields } from "../records/transaction";
 import { isRegisteredOn } from "../sales-tax/registration";
 import { withTaxChoice } from "../sales-tax/suggestion";
-import { accountsInUse, type Entry } from "./values";
+import { type Entry } from "./values";
 
 type RepeatDraft = Draft<"repeat">;
 
@@ -26,7 +27,7 @@ export const nextRepeatDay = (firstDate: Day, today: Day): Day =>
 /** A repeat makes nothing once it is stopped, or while its account is gone. */
 export function repeatState(repeat: RepeatDraft, books: Books): "running" | "stopped" | "account-removed" {
   if (repeat.stoppedOn) return "stopped";
-  return accountsInUse(books).some(({ id }) => id === repeat.accountId) ? "running" : "account-removed";
+  return openAccounts(books.accounts).some(({ id }) => id === repeat.accountId) ? "running" : "account-removed";
 }
 
 /** An accepted rate is that of the day, and gives nothing outside the registration. */

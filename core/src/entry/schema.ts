@@ -3,7 +3,13 @@ import type { Day } from "../calendar/day";
 import { blankOr, typedCents, typedQuantity } from "../money/typed-fields";
 import type { DecimalMark } from "../money/typed-number";
 import { calendarDay, centsOrZero, percentage, positiveCents } from "../records/fields";
-import { checkTaxFits, type Portion, portionFields, transactionSchema, unassignedCents } from "../records/transaction";
+import {
+  checkTaxFits,
+  classificationOfParts,
+  portionFields,
+  transactionSchema,
+  unassignedCents,
+} from "../records/transaction";
 import {
   BLANK_PORTION,
   type Entry,
@@ -46,22 +52,12 @@ const NO_TAX = { gstHst: "", pst: "", taxChoice: null };
 /** A field that is out of sight never stands in the way of a save. Sound tax figures are kept for a later re-sort. */
 export function readPortion(values: PortionValues, { books, decimalMark }: EntryContext) {
   const counts = fieldsThatCount(values, books);
-  const counted = {
-    ...values,
-    ...(values.classification !== "business" && { categoryId: null, useRecordId: null }),
-    ...(!counts.businessUse && { businessUse: "" }),
-  };
+  const counted = counts.businessUse ? values : { ...values, businessUse: "" };
   const read = TYPED_PORTION[decimalMark].safeParse(counted);
   return read.success || counts.tax ? read : TYPED_PORTION[decimalMark].safeParse({ ...counted, ...NO_TAX });
 }
 
 export const isDay = (date: string): date is Day => calendarDay.safeParse(date).success;
-
-/** A split transaction stays in the Inbox while any part is unsorted, and is business if any part is. */
-function classificationOf(parts: readonly Portion[]): Portion["classification"] {
-  const has = (wanted: string) => parts.some(({ classification }) => classification === wanted);
-  return has("unsorted") ? "unsorted" : has("business") ? "business" : "personal";
-}
 
 const { date, description, accountId, note } = transactionSchema.shape;
 const details = z.object({ date, description, accountId, note });
@@ -92,7 +88,7 @@ export function entrySchema(context: EntryContext) {
     return {
       ...whole,
       ...written,
-      ...(isSplit ? { parts, classification: classificationOf(parts) } : { parts: null }),
+      ...(isSplit ? { parts, classification: classificationOfParts(parts) } : { parts: null }),
     };
   });
 }

@@ -1,3 +1,4 @@
+import { openAccounts } from "../accounts/accounts";
 import type { Books } from "../books/books";
 import type { Day } from "../calendar/day";
 import { categoriesById } from "../categories/catalogue";
@@ -85,20 +86,19 @@ export function valuesOf(entry: Entry, decimalMark: DecimalMark): EntryValues {
   return { ...portionValues(entry, decimalMark), date, description, accountId, note, parts, repeatsMonthly: false };
 }
 
-export const accountsInUse = ({ accounts }: Pick<Books, "accounts">) => accounts.filter(({ removed }) => !removed);
-
 const RECENT_MONTHS = 3;
 
 /** The account of the latest typed transaction, or else the first that no bank fills. */
 export function usualAccountId(books: Books): string {
-  const accounts = accountsInUse(books);
+  const accounts = openAccounts(books.accounts);
   const isTyped = ({ origin, externalId, accountId }: Transaction) =>
     !origin && !externalId && accounts.some(({ id }) => id === accountId);
   for (const rows of [...books.transactionsByMonth.values()].slice(0, RECENT_MONTHS)) {
     const typed = rows.find(isTyped);
     if (typed) return typed.accountId;
   }
-  return (accounts.find(({ source }) => source === "manual") ?? accounts[0])?.id ?? FIRST_ACCOUNT_ID;
+  const manual = accounts.filter(({ source }) => source === "manual");
+  return (manual.find(({ id }) => id === FIRST_ACCOUNT_ID) ?? manual[0] ?? accounts[0])?.id ?? FIRST_ACCOUNT_ID;
 }
 
 /** An empty form. After "Save and add another" it keeps the last one's day, account and direction. */

@@ -93,6 +93,12 @@ export function portionsOf(transaction: Portion & Pick<Transaction, "parts">): r
   return transaction.parts?.length ? transaction.parts : [transaction];
 }
 
+/** A split transaction stays in the Inbox while any part is unsorted, and is business if any part is. */
+export function classificationOfParts(parts: readonly Portion[]): Classification {
+  const has = (wanted: Classification) => parts.some(({ classification }) => classification === wanted);
+  return has("unsorted") ? "unsorted" : has("business") ? "business" : "personal";
+}
+
 export function isTaxEntered(portion: Portion): boolean {
   return portion.gstHstCents > 0 || Boolean(portion.taxChoice);
 }

@@ -188,7 +188,8 @@ describe("completing a description", () => {
 
 test("a look-alike has the same amount in the same account within three days, across a month's end", () => {
   const saved = aTransaction({ date: "2026-11-29" });
-  const finds = (fields) => lookAlikeOf(booksWith({ transactions: [saved] }), { ...saved, ...fields }) === saved;
+  const finds = (fields) =>
+    lookAlikeOf(booksWith({ transactions: [saved] }), { ...saved, id: "new", ...fields }) === saved;
   expect([{ date: "2026-12-02" }, { date: "2026-11-26" }].map(finds)).toEqual([true, true]);
   const unlike = [{ date: "2026-12-03" }, { amountCents: 11301 }, { accountId: "other" }, { direction: "income" }];
   expect(unlike.some(finds)).toBe(false);

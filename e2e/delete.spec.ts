@@ -1,0 +1,39 @@
+import { aTransaction, button, expect, expectAccessible, field, test, text } from "./support";
+import { storedRecords } from "./support/entry";
+
+const paper = aTransaction({ gstHstCents: 1300 });
+
+async function deletePaper(page) {
+  await button(page, "Delete").click();
+  await button(page.getByRole("dialog"), "Delete").click();
+  await expect(text(page, "Paper deleted")).toBeVisible();
+}
+
+test("deleting asks first, and can be undone", async ({ page, openBooks, server }) => {
+  const { token } = await openBooks({ transactions: [paper] });
+  await page.goto(`/transaction/${paper.id}`);
+  await button(page, "Delete").click();
+  await button(page, "Cancel").click();
+  await expect(field(page, "Description")).toHaveValue("Paper");
+
+  await deletePaper(page);
+  await expect.poll(() => storedRecords(server, token)).toEqual([]);
+  await button(page, "Undo").click();
+  await expect.poll(() => storedRecords(server, token)).toMatchObject([{ id: paper.id, gstHstCents: 1300 }]);
+});
+
+test("Recently deleted restores on another device", async ({ page, openBooks, anotherDevice, server }) => {
+  const { email, token } = await openBooks({ transactions: [paper] });
+  await page.goto(`/transaction/${paper.id}`);
+  await deletePaper(page);
+  await expect.poll(() => storedRecords(server, token)).toEqual([]);
+
+  const other = await anotherDevice(email);
+  await other.goto(`/transaction/${paper.id}`);
+  await button(other, "Recently deleted").click();
+  await expect(text(other, "30 days left")).toBeVisible();
+  await expectAccessible(other);
+  await button(other, "Restore Paper").click();
+  await expect(text(other, "Nothing deleted lately")).toBeVisible();
+  await expect.poll(() => storedRecords(server, token)).toMatchObject([{ id: paper.id }]);
+});

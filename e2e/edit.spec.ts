@@ -1,0 +1,86 @@
+import { aTransaction, button, choice, expect, expectAccessible, field, test, text, working } from "./support";
+import { chooseCategory, fillIn, saveEntry, storedRecords } from "./support/entry";
+
+const AMOUNT = "Amount, tax included";
+const paper = aTransaction({ gstHstCents: 1300 });
+const FORM = `/transaction/${paper.id}`;
+
+test("any field can be changed offline, and reaches the server later", async ({ page, context, openBooks, server }) => {
+  const { token } = await openBooks({ transactions: [{ ...paper, ruleId: "rule-1", fromANewerPhone: true }] });
+  await page.goto(FORM);
+  await expect(text(page, "Sorted by one of your rules.")).toBeVisible();
+  await expectAccessible(page);
+  await context.setOffline(true);
+  await fillIn(page, { [AMOUNT]: "226", Date: "2026-10-01", Description: "Toner", Note: "Two boxes" });
+  await chooseCategory(page, "Supplies");
+  await saveEntry(page);
+  await context.setOffline(false);
+  const changed = { amountCents: 22600, date: "2026-10-01", description: "Toner", note: "Two boxes" };
+  await expect
+    .poll(() => storedRecords(server, token))
+    .toMatchObject([{ ...changed, categoryId: "supplies", gstHstCents: 1300, ruleId: null, fromANewerPhone: true }]);
+});
+
+test("money in under an expense category is a refund", async ({ page, openBooks }) => {
+  await openBooks({ transactions: [paper] });
+  await page.goto(FORM);
+  await choice(page, "Income").click();
+  await expect(text(page, /^Refund$/)).toBeVisible();
+  await expect(working(page, "Input tax credit: −$13.00")).toBeVisible();
+  await expect(working(page, "Deductible: −$100.00")).toBeVisible();
+});
+
+test("leaving with unsaved changes asks first", async ({ page, openBooks }) => {
+  await openBooks({ transactions: [paper] });
+  await page.goto(FORM);
+  await fillIn(page, { Note: "Half a thought" });
+  await button(page, "Back").click();
+  await button(page, "Keep editing").click();
+  await expect(field(page, "Note")).toHaveValue("Half a thought");
+  await button(page, "Back").click();
+  await button(page, "Discard").click();
+  await expect(field(page, "Note")).toHaveCount(0);
+});
+
+test.describe("while the form is open, another device", () => {
+  const changedThere = (server, token, fields) =>
+    server.upload(token, [{ type: "transaction", record: { ...paper, ...fields, updatedAt: "2026-12-01T00:00:00Z" } }]);
+
+  test("changes another field, and both changes are saved", async ({ page, openBooks, server }) => {
+    const { token } = await openBooks({ transactions: [paper] });
+    await page.goto(FORM);
+    await fillIn(page, { Note: "Typed here" });
+    await changedThere(server, token, { amountCents: 22600 });
+    await expect(text(page, "Updated from another device: amount.")).toBeVisible();
+    await expect(field(page, AMOUNT)).toHaveValue("226.00");
+    await saveEntry(page);
+    await expect.poll(() => storedRecords(server, token)).toMatchObject([{ amountCents: 22600, note: "Typed here" }]);
+  });
+
+  test("changes the same field, and Save asks which to keep", async ({ page, openBooks, server }) => {
+    const { token } = await openBooks({ transactions: [paper] });
+    await page.goto(FORM);
+    await fillIn(page, { [AMOUNT]: "50", Note: "Typed here" });
+    await changedThere(server, token, { amountCents: 22600 });
+    await expect(text(page, /Another device also changed: amount \(\$226\.00\)/)).toBeVisible();
+    await expect(field(page, AMOUNT)).toHaveValue("50");
+    await button(page, "Save").click();
+    await button(page.getByRole("dialog"), "Use the other").click();
+    await expect(field(page, AMOUNT)).toHaveValue("226.00");
+    await saveEntry(page);
+    await expect.poll(() => storedRecords(server, token)).toMatchObject([{ amountCents: 22600, note: "Typed here" }]);
+  });
+
+  test("deletes it, and saving brings it back", async ({ page, openBooks, anotherDevice, server }) => {
+    const { email, token } = await openBooks({ transactions: [paper] });
+    await page.goto(FORM);
+    await fillIn(page, { Note: "Typed here" });
+    const other = await anotherDevice(email);
+    await other.goto(FORM);
+    await button(other, "Delete").click();
+    await button(other.getByRole("dialog"), "Delete").click();
+    await expect(text(page, /was deleted on another device/)).toBeVisible();
+    await saveEntry(page);
+    await expect.poll(() => storedRecords(server, token)).toMatchObject([{ id: paper.id, note: "Typed here" }]);
+  });
+});

@@ -1,0 +1,52 @@
+import { mayRepeat } from "@tracker/core/entry/changes";
+import { startSplit } from "@tracker/core/entry/splits";
+import type { Transaction } from "@tracker/core/records/transaction";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import type { Editor } from "@/lib/entry/use-editor";
+import { Button } from "../ui/Button";
+import { FormText } from "../ui/form-fields";
+import { TwoColumns } from "../ui/SideBySide";
+import { DetailFields } from "./DetailFields";
+import { HowThisCounts } from "./HowThisCounts";
+import { RepeatChoice } from "./RepeatChoice";
+import { SortingFields } from "./SortingFields";
+import { SplitParts } from "./SplitParts";
+import { LookAlikeWarning } from "./LookAlikeWarning";
+
+interface Props {
+  editor: Editor;
+  id: string;
+  /** Absent while adding. */
+  saved?: Transaction;
+}
+
+export const EntryFields = memo(function EntryFields({ editor, id, saved }: Props) {
+  const { t } = useTranslation();
+  const isSplit = editor.partKeys.length > 0;
+  const splitButton = <Button kind="link" label={t("entry.split.start")} onPress={() => editor.update(startSplit)} />;
+  return (
+    <TwoColumns
+      left={
+        <>
+          <DetailFields editor={editor} isNew={!saved} />
+          {!saved && <LookAlikeWarning editor={editor} id={id} />}
+          {isSplit ? <SplitParts editor={editor} /> : <SortingFields editor={editor} at={null} aside={splitButton} />}
+          <FormText
+            control={editor.form.control}
+            name="note"
+            label={t("entry.note")}
+            placeholder={t("common.optional")}
+            multiline
+          />
+        </>
+      }
+      right={
+        <>
+          <HowThisCounts editor={editor} />
+          {!isSplit && mayRepeat(saved) && <RepeatChoice editor={editor} />}
+        </>
+      }
+    />
+  );
+});

@@ -1,0 +1,87 @@
+import { FlashList } from "@shopify/flash-list";
+import { restore } from "@tracker/core/books/change";
+import { daysLeftToRestore } from "@tracker/core/entry/restoring";
+import type { Version } from "@tracker/core/sync/version";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useToday } from "@/lib/hooks/use-today";
+import { useFormat } from "@/lib/i18n/format";
+import { openTab } from "@/lib/navigation/destinations";
+import { useBooksStatus, useRecentlyDeleted } from "@/lib/store/books";
+import { themedStyles } from "@/lib/theme/styles";
+import { SPACE } from "@/lib/theme/tokens";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { ListRow } from "../ui/ListRow";
+import { NothingHere, Waiting } from "../ui/NothingHere";
+import { save } from "../ui/save";
+import { Screen } from "../ui/Screen";
+import { SignedAmount } from "./SignedAmount";
+
+export function RecentlyDeletedScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const deleted = useRecentlyDeleted();
+  const isComplete = useBooksStatus((status) => status.complete);
+  const empty = isComplete ? (
+    <NothingHere icon="trash-outline" title={t("entry.deleted.none")} text={t("entry.deleted.kept")}>
+      <Button kind="plain" label={t("entry.deleted.seeTransactions")} onPress={() => openTab("/transactions")} />
+    </NothingHere>
+  ) : (
+    <Waiting text={t("common.loading")} />
+  );
+  return (
+    <Screen kind="more" list={deleted.length > 0} title={t("common.places.recentlyDeleted")}>
+      {deleted.length === 0 ? (
+        empty
+      ) : (
+        <FlashList
+          data={deleted}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => <DeletedRow version={item} isFirst={index === 0} />}
+          contentContainerStyle={styles.list}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={
+            <AppText variant="small" tone="secondary" style={styles.introduction}>
+              {t("entry.deleted.kept")}
+            </AppText>
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+function DeletedRow({ version, isFirst }: { version: Version<"transaction">; isFirst: boolean }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const today = useToday();
+  const { id, data } = version;
+  if (!data) return null;
+  const { description } = data;
+  const daysLeft = t("entry.deleted.daysLeft", { count: daysLeftToRestore(version, today) });
+  const trailing = (
+    <>
+      <SignedAmount of={data} />
+      <Button
+        kind="link"
+        label={t("entry.deleted.restore")}
+        spokenLabel={t("entry.deleted.restoreNamed", { description })}
+        onPress={() => save([restore("transaction", id)], t("entry.deleted.restored", { description }))}
+      />
+    </>
+  );
+  return (
+    <View style={[styles.row, isFirst && styles.first]}>
+      <ListRow title={description} detail={`${format.shortDay(data.date, today)} · ${daysLeft}`} trailing={trailing} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  list: { paddingHorizontal: SPACE.lg, paddingBottom: 72 },
+  introduction: { paddingVertical: SPACE.md },
+  row: { backgroundColor: palette.card, borderWidth: 1, borderTopWidth: 0, borderColor: palette.border },
+  first: { borderTopWidth: 1 },
+}));
