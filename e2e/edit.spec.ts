@@ -1,4 +1,18 @@
-import { aTransaction, button, choice, expect, expectAccessible, field, test, text, working } from "./support";
+import { setFiled } from "../core/src/sales-tax/marks";
+import { filingPeriods } from "../core/src/sales-tax/periods";
+import {
+  aTransaction,
+  button,
+  choice,
+  expect,
+  expectAccessible,
+  field,
+  booksWith,
+  TODAY,
+  test,
+  text,
+  working,
+} from "./support";
 import { chooseCategory, fillIn, saveEntry, storedRecords } from "./support/entry";
 
 const AMOUNT = "Amount, tax included";
@@ -28,6 +42,18 @@ test("money in under an expense category is a refund", async ({ page, openBooks 
   await expect(text(page, /^Refund$/)).toBeVisible();
   await expect(working(page, "Input tax credit: −$13.00")).toBeVisible();
   await expect(working(page, "Deductible: −$100.00")).toBeVisible();
+});
+
+test("a change in a filed period says by how much the return would be off", async ({ page, openBooks }) => {
+  const books = booksWith({ transactions: [paper] });
+  const period = filingPeriods(books, TODAY).find(({ start }) => start === "2026-10-01");
+  const [{ record }]: any = setFiled(books, period, paper.updatedAt);
+  await openBooks({ transactions: [paper], taxPeriods: [{ ...record, updatedAt: paper.updatedAt }] });
+  await page.goto(FORM);
+  await fillIn(page, { "GST/HST": "10" });
+  await expect(text(page, /Oct – Dec 2026.*\$3\.00/)).toBeVisible();
+  await button(page, "Delete").click();
+  await expect(page.getByRole("dialog")).toContainText(/Oct – Dec 2026.*\$13\.00/);
 });
 
 test("leaving with unsaved changes asks first", async ({ page, openBooks }) => {

@@ -7,7 +7,12 @@ export async function fillIn(scope: Page | Locator, values: Record<string, strin
 }
 
 export async function chooseCategory(page: Page, name: string, scope: Page | Locator = page) {
-  await field(scope, "Category").selectOption({ label: name });
+  await button(scope, /^Category:/).click();
+  const sheet = page.getByRole("dialog", { name: "Choose a category" });
+  await button(sheet, new RegExp(`^${name},`))
+    .first()
+    .click();
+  await expect(sheet).toHaveCount(0);
 }
 
 export async function saveEntry(page: Page) {

@@ -6,11 +6,11 @@ import { useTranslation } from "react-i18next";
 import type { Arrivals } from "@/lib/entry/use-arrivals";
 import { i18n } from "@/lib/i18n";
 import { currentFormat } from "@/lib/i18n/format";
+import { categoryName } from "@/lib/transactions/wording";
 import { Button } from "../ui/Button";
 import { ask } from "../ui/dialogs";
 import { Notice } from "../ui/Notice";
 import { SideBySide } from "../ui/SideBySide";
-import { categoryName } from "./CategoryChoice";
 
 function savedValues(saved: Transaction, { books }: EntryContext): Record<EntryField, string> {
   const { t } = i18n;

@@ -1,23 +1,23 @@
-import type { Category } from "@tracker/core/categories/catalogue";
-import { pickableCategories } from "@tracker/core/categories/picker";
+import { centsIn, dayOf } from "@tracker/core/entry/edits";
 import { useTranslation } from "react-i18next";
 import { portionAt, useValues } from "@/lib/entry/use-editor";
-import { i18n } from "@/lib/i18n";
-import { SelectField } from "../ui/SelectField";
+import { CategoryField } from "../categories/CategoryField";
 import type { PortionProps } from "./choices";
-
-export const categoryName = ({ own, builtInId }: Category): string =>
-  own?.label ?? i18n.t(`categories.names.${builtInId}`);
 
 export function CategoryChoice({ editor, at }: PortionProps) {
   const { t } = useTranslation();
-  const categories = pickableCategories(editor.context.books.categories);
+  const { context } = editor;
+  const { categoryId, amount, date, ...subject } = useValues(editor, (values) => {
+    const { categoryId, amount, direction } = portionAt(values, at);
+    const { description, date, accountId } = values;
+    return { categoryId, amount, direction, description, date, accountId };
+  });
   return (
-    <SelectField
+    <CategoryField
       label={t("entry.category")}
-      choices={categories.map((category) => ({ value: category.id, label: categoryName(category) }))}
-      value={useValues(editor, (values) => portionAt(values, at).categoryId)}
-      onChange={(categoryId) => editor.edit(at, { categoryId })}
+      value={categoryId}
+      subject={{ ...subject, amountCents: centsIn(amount, context.decimalMark), date: dayOf(date, context) }}
+      onChange={(picked) => editor.edit(at, { categoryId: picked })}
     />
   );
 }

@@ -1,19 +1,14 @@
-import { categoriesById } from "@tracker/core/categories/catalogue";
 import { type Completion, completionsFor, withSorting } from "@tracker/core/entry/completion";
 import { useDeferredValue, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { type Editor, useValues } from "@/lib/entry/use-editor";
-import { useFormat } from "@/lib/i18n/format";
+import { sortingLabel } from "@/lib/transactions/wording";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
 import { ListRow } from "../ui/ListRow";
-import { categoryName } from "./CategoryChoice";
 
 /** Past descriptions that fit what is being typed. One tap brings its sorting too. */
 export function Completions({ editor, onPicked }: { editor: Editor; onPicked: () => void }) {
-  const { t } = useTranslation();
-  const format = useFormat();
   const { books } = editor.context;
   const { description, direction, categoryId } = useValues(editor, ({ description, direction, categoryId }) => ({
     description,
@@ -25,13 +20,6 @@ export function Completions({ editor, onPicked }: { editor: Editor; onPicked: ()
     (completion) => completion.description !== typed || (completion.sorting && !categoryId),
   );
   if (completions.length === 0) return null;
-
-  function detailOf({ sorting }: Completion): string | undefined {
-    const category = categoriesById(books.categories).get(sorting?.categoryId ?? "");
-    if (!sorting || !category) return sorting ? t("common.classification.personal") : undefined;
-    const name = categoryName(category);
-    return sorting.businessUsePct < 100 ? `${name} · ${format.percent(sorting.businessUsePct)}` : name;
-  }
 
   function pick(completion: Completion) {
     editor.update((values, context) =>
@@ -48,7 +36,7 @@ export function Completions({ editor, onPicked }: { editor: Editor; onPicked: ()
         <ListRow
           key={completion.description}
           title={completion.description}
-          detail={detailOf(completion)}
+          detail={completion.sorting ? sortingLabel(books, completion.sorting) : undefined}
           trailing={<Icon name="time-outline" tone="secondary" size={18} />}
           onPress={() => pick(completion)}
         />

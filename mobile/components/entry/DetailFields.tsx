@@ -5,6 +5,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { type Editor, useValues } from "@/lib/entry/use-editor";
 import { problemText } from "@/lib/i18n";
+import { accountLabel } from "@/lib/transactions/wording";
 import { DateField } from "../ui/DateField";
 import { FormSelect, FormText } from "../ui/form-fields";
 import { SideBySide } from "../ui/SideBySide";
@@ -62,6 +63,6 @@ function AccountField({ editor }: { editor: Editor }) {
   const chosen = useValues(editor, (values) => values.accountId);
   const choices = editor.context.books.accounts
     .filter(({ id, removed }) => !removed || id === chosen)
-    .map(({ id, name, mask }) => ({ value: id, label: mask ? `${name} ··${mask}` : name }));
+    .map((account) => ({ value: account.id, label: accountLabel(account) }));
   return <FormSelect control={editor.form.control} name="accountId" label={t("entry.account")} choices={choices} />;
 }

@@ -11,6 +11,7 @@ import { useArrivals } from "@/lib/entry/use-arrivals";
 import { useEditor, useEntryContext, useIsTrueOfValues } from "@/lib/entry/use-editor";
 import { useFormat } from "@/lib/i18n/format";
 import { useBooksStatus, useVersion } from "@/lib/store/books";
+import { filedEffectTexts } from "../taxes/difference-words";
 import { Button } from "../ui/Button";
 import { confirm } from "../ui/dialogs";
 import { HeaderAction } from "../ui/HeaderAction";
@@ -19,9 +20,7 @@ import { save } from "../ui/save";
 import { Screen } from "../ui/Screen";
 import { useLeaveGuard } from "../ui/use-leave-guard";
 import { ArrivalNotices, mayOverwrite } from "./ArrivalNotices";
-import { EntryFields } from "./EntryFields";
 import { EntryPage } from "./EntryPage";
-import { Origin } from "./Origin";
 
 export function EditEntryScreen() {
   const { t } = useTranslation();
@@ -73,9 +72,10 @@ function EditEntryForm({ opened }: { opened: Transaction }) {
   async function deleteEntry() {
     const { description, amountCents } = saved;
     const changes = [remove("transaction", id)];
+    const message = t("entry.delete.message", { description, amount: format.money(amountCents) });
     const isConfirmed = await confirm({
       title: t("entry.delete.title"),
-      message: t("entry.delete.message", { description, amount: format.money(amountCents) }),
+      message: [message, ...filedEffectTexts(changes)].join("\n\n"),
       confirmLabel: t("common.delete"),
       danger: true,
     });
@@ -90,10 +90,8 @@ function EditEntryForm({ opened }: { opened: Transaction }) {
     </>
   );
   return (
-    <EntryPage editor={editor} title={t("entry.editTitle")} actions={actions} onSave={saveEntry}>
+    <EntryPage editor={editor} id={id} saved={saved} title={t("entry.editTitle")} actions={actions} onSave={saveEntry}>
       <ArrivalNotices arrivals={arrivals} context={context} />
-      <EntryFields editor={editor} id={id} saved={saved} />
-      <Origin saved={saved} />
     </EntryPage>
   );
 }

@@ -9,6 +9,7 @@ import { FormText } from "../ui/form-fields";
 import { TwoColumns } from "../ui/SideBySide";
 import { DetailFields } from "./DetailFields";
 import { HowThisCounts } from "./HowThisCounts";
+import { Origin } from "./Origin";
 import { RepeatChoice } from "./RepeatChoice";
 import { SortingFields } from "./SortingFields";
 import { SplitParts } from "./SplitParts";
@@ -44,6 +45,7 @@ export const EntryFields = memo(function EntryFields({ editor, id, saved }: Prop
       right={
         <>
           <HowThisCounts editor={editor} />
+          {saved && <Origin saved={saved} />}
           {!isSplit && mayRepeat(saved) && <RepeatChoice editor={editor} />}
         </>
       }

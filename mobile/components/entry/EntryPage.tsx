@@ -1,3 +1,4 @@
+import type { Transaction } from "@tracker/core/records/transaction";
 import { type ReactNode, useEffect, useRef } from "react";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -6,19 +7,25 @@ import type { Editor } from "@/lib/entry/use-editor";
 import { SPACE } from "@/lib/theme/tokens";
 import { Button } from "../ui/Button";
 import { Screen } from "../ui/Screen";
+import { EntryFields } from "./EntryFields";
+import { FiledWarning } from "./FiledWarning";
 import { SplitRemainder } from "./SplitParts";
 
 interface Props {
   editor: Editor;
+  id: string;
+  /** Absent while adding. */
+  saved?: Transaction;
   title: string;
   actions?: ReactNode;
   onSave: () => void;
   otherSave?: ReactNode;
-  children: ReactNode;
+  /** Notices, above the fields. */
+  children?: ReactNode;
 }
 
 /** The frame that adding and editing share. */
-export function EntryPage({ editor, title, actions, onSave, otherSave, children }: Props) {
+export function EntryPage({ editor, id, saved, title, actions, onSave, otherSave, children }: Props) {
   const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
   const { form } = editor;
@@ -31,6 +38,7 @@ export function EntryPage({ editor, title, actions, onSave, otherSave, children 
 
   const footer = (
     <>
+      <FiledWarning editor={editor} id={id} saved={saved} />
       {editor.partKeys.length > 0 && <SplitRemainder editor={editor} />}
       <View style={styles.buttons}>
         {otherSave && <View style={styles.otherSave}>{otherSave}</View>}
@@ -41,6 +49,7 @@ export function EntryPage({ editor, title, actions, onSave, otherSave, children 
   return (
     <Screen fullWidth title={title} actions={actions} footer={footer} scrollRef={scroller}>
       {children}
+      <EntryFields editor={editor} id={id} saved={saved} />
     </Screen>
   );
 }

@@ -10,7 +10,6 @@ import { newId, versionOf } from "@/lib/store/books";
 import { Button } from "../ui/Button";
 import { save } from "../ui/save";
 import { useLeaveGuard } from "../ui/use-leave-guard";
-import { EntryFields } from "./EntryFields";
 import { EntryPage } from "./EntryPage";
 
 export function NewEntryScreen() {
@@ -49,11 +48,10 @@ function NewEntryForm({ id, initial, context, onAnother }: Props) {
   return (
     <EntryPage
       editor={editor}
+      id={id}
       title={t("entry.addTitle")}
       onSave={saveThen(() => leave())}
       otherSave={<Button kind="plain" label={t("entry.saveAndAdd")} onPress={saveThen(onAnother)} />}
-    >
-      <EntryFields editor={editor} id={id} />
-    </EntryPage>
+    />
   );
 }

@@ -1,7 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
-import { restore } from "@tracker/core/books/change";
+import { edit, restore } from "@tracker/core/books/change";
 import { daysLeftToRestore } from "@tracker/core/entry/restoring";
 import type { Version } from "@tracker/core/sync/version";
+import { titleOf } from "@tracker/core/transactions/search";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useToday } from "@/lib/hooks/use-today";
@@ -10,6 +11,7 @@ import { openTab } from "@/lib/navigation/destinations";
 import { useBooksStatus, useRecentlyDeleted } from "@/lib/store/books";
 import { themedStyles } from "@/lib/theme/styles";
 import { SPACE } from "@/lib/theme/tokens";
+import { filedEffectTexts } from "../taxes/difference-words";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { ListRow } from "../ui/ListRow";
@@ -59,8 +61,12 @@ function DeletedRow({ version, isFirst }: { version: Version<"transaction">; isF
   const today = useToday();
   const { id, data } = version;
   if (!data) return null;
-  const { description } = data;
+  const description = titleOf(data);
   const daysLeft = t("entry.deleted.daysLeft", { count: daysLeftToRestore(version, today) });
+  function bringBack() {
+    const effects = data ? filedEffectTexts([edit("transaction", data)], "now") : [];
+    void save([restore("transaction", id)], [t("entry.deleted.restored", { description }), ...effects].join(". "));
+  }
   const trailing = (
     <>
       <SignedAmount of={data} />
@@ -68,7 +74,7 @@ function DeletedRow({ version, isFirst }: { version: Version<"transaction">; isF
         kind="link"
         label={t("entry.deleted.restore")}
         spokenLabel={t("entry.deleted.restoreNamed", { description })}
-        onPress={() => save([restore("transaction", id)], t("entry.deleted.restored", { description }))}
+        onPress={bringBack}
       />
     </>
   );

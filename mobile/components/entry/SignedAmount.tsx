@@ -1,14 +1,11 @@
-import type { Portion } from "@tracker/core/records/transaction";
-import { useFormat } from "@/lib/i18n/format";
+import { type Portion, signedCents } from "@tracker/core/records/transaction";
+import { amountLabel } from "@/lib/transactions/wording";
 import { AppText } from "../ui/AppText";
 
-/** Money in is green, with a plus sign. */
 export function SignedAmount({ of }: { of: Pick<Portion, "amountCents" | "direction"> }) {
-  const format = useFormat();
-  const isIncome = of.direction === "income";
   return (
-    <AppText variant="strong" tone={isIncome ? "positive" : "text"} figure>
-      {(isIncome ? format.signedMoney : format.money)(of.amountCents)}
+    <AppText variant="strong" tone={of.direction === "income" ? "positive" : "text"} figure>
+      {amountLabel(signedCents(of))}
     </AppText>
   );
 }

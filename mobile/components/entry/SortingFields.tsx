@@ -8,7 +8,6 @@ import { StyleSheet, View } from "react-native";
 import { portionAt, useValues } from "@/lib/entry/use-editor";
 import { SPACE } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
-import { Badge } from "../ui/Badge";
 import { ChoiceRow } from "../ui/ChoiceRow";
 import { CategoryChoice } from "./CategoryChoice";
 import { ClassificationChoice, type PortionProps } from "./choices";
@@ -35,12 +34,9 @@ export function SortingFields({ editor, at, aside }: PortionProps & { aside?: Re
             <CategoryChoice editor={editor} at={at} />
           </View>
           {category && runsAgainst(category, sorting.direction) && (
-            <View style={styles.refund}>
-              <Badge label={t("entry.refund")} />
-              <AppText variant="small" tone="secondary">
-                {t(`entry.refundWhen.${sorting.direction}`)}
-              </AppText>
-            </View>
+            <AppText variant="small" tone="secondary">
+              {t(`entry.refundWhen.${sorting.direction}`)}
+            </AppText>
           )}
           <RecordChoice editor={editor} at={at} />
           {counts.tax && <TaxFields editor={editor} at={at} hasBusinessUse={counts.businessUse} />}
@@ -81,5 +77,4 @@ const styles = StyleSheet.create({
   // A full touch target, centred on a label that is only one line high.
   besideLabel: { position: "absolute", top: -13, right: 0, zIndex: 1 },
   alone: { alignItems: "flex-end", marginVertical: -SPACE.sm },
-  refund: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
 });
