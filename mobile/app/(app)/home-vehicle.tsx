@@ -1,0 +1,1 @@
+export { HomeVehicleScreen as default } from "@/components/home-vehicle/HomeVehicleScreen";

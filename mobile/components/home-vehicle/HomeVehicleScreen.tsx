@@ -1,0 +1,42 @@
+import { taxYearOf } from "@tracker/core/calendar/fiscal-year";
+import type { Books } from "@tracker/core/books/books";
+import type { UseKind } from "@tracker/core/records/use-record";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Waiting } from "@/components/ui/NothingHere";
+import { Screen } from "@/components/ui/Screen";
+import { useLeaveGuard } from "@/components/ui/use-leave-guard";
+import { useAddress } from "@/lib/home-vehicle/addresses";
+import { useDrafts } from "@/lib/home-vehicle/use-drafts";
+import { type Turn, yearRecords } from "@/lib/home-vehicle/year-records";
+import { useToday } from "@/lib/hooks/use-today";
+import { useBooks, useBooksStatus } from "@/lib/store/books";
+import { RecordPage } from "./RecordPage";
+
+function likelyKind({ useRecords }: Books): UseKind {
+  return useRecords.length > 0 && useRecords.every(({ kind }) => kind === "vehicle") ? "vehicle" : "home";
+}
+
+export function HomeVehicleScreen() {
+  const { t } = useTranslation();
+  const books = useBooks();
+  const isComplete = useBooksStatus(({ complete }) => complete);
+  const today = useToday();
+  const address = useAddress();
+  const drafts = useDrafts(books);
+  const [turn, setTurn] = useState<Turn>(() => ({
+    kind: address.kind ?? likelyKind(books),
+    taxYear: address.year ?? taxYearOf(today, books.business.fiscalYearStart),
+  }));
+  useLeaveGuard(drafts.unsaved.length > 0);
+
+  const { records, shown } = yearRecords(books, drafts, turn, today);
+  if (!isComplete || !shown) {
+    return (
+      <Screen kind="more" title={t("common.places.homeVehicle")}>
+        <Waiting text={t("common.loading")} />
+      </Screen>
+    );
+  }
+  return <RecordPage books={books} drafts={drafts} records={records} shown={shown} onTurn={setTurn} />;
+}

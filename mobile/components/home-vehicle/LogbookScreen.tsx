@@ -1,0 +1,90 @@
+import { FlashList } from "@shopify/flash-list";
+import { type Logbook, logbookCsv, logbookOf } from "@tracker/core/business-use/logbook";
+import type { VehiclePlace } from "@tracker/core/business-use/trip-form";
+import { Redirect } from "expo-router";
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { HeaderAction } from "@/components/ui/HeaderAction";
+import { NothingHere, Waiting } from "@/components/ui/NothingHere";
+import { Screen } from "@/components/ui/Screen";
+import { showToast } from "@/components/ui/toasts";
+import { shareCsv } from "@/lib/device/share-file";
+import { backToVehicle, openTrip, useVehicleInAddress } from "@/lib/home-vehicle/addresses";
+import { recordName } from "@/lib/home-vehicle/wording";
+import { useBooks, useBooksStatus } from "@/lib/store/books";
+import { SPACE } from "@/lib/theme/tokens";
+import { MonthRow, TripRow } from "./logbook-rows";
+import { LogbookSummary } from "./LogbookSummary";
+
+type Row = Logbook["rows"][number];
+
+const keyOf = (row: Row) => ("month" in row ? row.month : row.id);
+const typeOf = (row: Row) => ("month" in row ? "month" : "trip");
+// A new trip goes in at the top, where it should be seen.
+const FOLLOW_THE_TOP = { disabled: true };
+
+export function LogbookScreen() {
+  const vehicle = useVehicleInAddress();
+  return vehicle ? <VehicleLogbook vehicle={vehicle} /> : <Redirect href="/home-vehicle?kind=vehicle" />;
+}
+
+function VehicleLogbook({ vehicle }: { vehicle: VehiclePlace }) {
+  const { t } = useTranslation();
+  const books = useBooks();
+  const isComplete = useBooksStatus(({ complete }) => complete);
+  const logbook = logbookOf(books.trips, vehicle.id);
+
+  async function exportTrips(): Promise<void> {
+    const name = recordName(books, { ...vehicle, kind: "vehicle" });
+    try {
+      await shareCsv(`${t("homeVehicle.logbook.fileName")}-${vehicle.taxYear}-${name}.csv`, logbookCsv(logbook, name));
+    } catch {
+      showToast({ text: t("homeVehicle.logbook.exportFailed"), failure: true });
+    }
+  }
+
+  const renderRow = useCallback(
+    ({ item }: { item: Row }) =>
+      "month" in item ? <MonthRow total={item} /> : <TripRow vehicle={vehicle} trip={item} />,
+    [vehicle],
+  );
+
+  const canExport = isComplete && logbook.trips.length > 0;
+  return (
+    <Screen
+      list
+      title={t("homeVehicle.logbook.title")}
+      onBack={() => backToVehicle(vehicle)}
+      actions={canExport && <HeaderAction label={t("homeVehicle.logbook.export")} onPress={exportTrips} />}
+      footer={<Button icon="add" label={t("homeVehicle.trip.add")} onPress={() => openTrip(vehicle)} />}
+    >
+      {isComplete ? (
+        <FlashList
+          testID="logbook"
+          data={logbook.rows}
+          keyExtractor={keyOf}
+          getItemType={typeOf}
+          renderItem={renderRow}
+          maintainVisibleContentPosition={FOLLOW_THE_TOP}
+          contentContainerStyle={styles.contents}
+          ListHeaderComponent={<LogbookSummary books={books} vehicle={vehicle} logbook={logbook} />}
+          ListEmptyComponent={
+            <NothingHere
+              icon="car-outline"
+              title={t("homeVehicle.logbook.empty")}
+              text={t("homeVehicle.logbook.emptyDetail")}
+            />
+          }
+        />
+      ) : (
+        <Waiting text={t("common.loading")} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  contents: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: 72 },
+});

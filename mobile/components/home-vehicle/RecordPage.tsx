@@ -1,0 +1,102 @@
+import type { Books } from "@tracker/core/books/books";
+import type { RecordAnswers } from "@tracker/core/business-use/record-answers";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { save } from "@/components/ui/save";
+import { Screen } from "@/components/ui/Screen";
+import { SideBySide, TwoColumns } from "@/components/ui/SideBySide";
+import { openLogbook } from "@/lib/home-vehicle/addresses";
+import type { Drafts } from "@/lib/home-vehicle/use-drafts";
+import { useRecordEditor } from "@/lib/home-vehicle/use-record-editor";
+import type { Turn, YearRecord } from "@/lib/home-vehicle/year-records";
+import { HomeForm } from "./HomeForm";
+import { HomeWorkings } from "./HomeWorkings";
+import { OtherYearNotices, RecordNotices } from "./notices";
+import { AddOrDelete, StartFromYearBefore } from "./record-actions";
+import { ShareHeadline } from "./ShareHeadline";
+import { RecordSwitch, YearSwitch } from "./switches";
+import { VehicleForm } from "./VehicleForm";
+import { VehicleWorkings } from "./VehicleWorkings";
+
+interface Props {
+  books: Books;
+  drafts: Drafts;
+  records: readonly YearRecord[];
+  shown: YearRecord;
+  onTurn: (turn: Turn) => void;
+}
+
+export function RecordPage({ books, drafts, records, shown, onTurn }: Props) {
+  const { t } = useTranslation();
+  const editor = useRecordEditor(books, drafts, shown);
+  const { place, saved, isDirty, preview } = editor;
+  const isAnother = !saved && records.some((record) => record.saved);
+
+  async function saveRecord(more?: Partial<RecordAnswers>): Promise<boolean> {
+    const changes = editor.submit(more);
+    if (!changes || !(await save(changes, t(`homeVehicle.${place.kind}.saved`)))) return false;
+    Keyboard.dismiss();
+    editor.discard();
+    onTurn(place);
+    return true;
+  }
+
+  // Trips need the dates of the vehicle that they belong to, so a new one is saved on the way to its logbook.
+  async function showLogbook(): Promise<void> {
+    const usesLogbook = editor.answers.usesLogbook || editor.answers.businessQty.trim() === "";
+    if (saved || !(isDirty || isAnother) || (await saveRecord({ usesLogbook }))) openLogbook(place);
+  }
+
+  const notices = (
+    <>
+      <RecordNotices editor={editor} />
+      {!saved && !isDirty && records.length === 1 && <StartFromYearBefore editor={editor} drafts={drafts} />}
+    </>
+  );
+  const footer = (isDirty || !saved) && (
+    <>
+      {editor.isRefused && (
+        <AppText variant="label" tone="danger">
+          {t("homeVehicle.checkFields")}
+        </AppText>
+      )}
+      <SideBySide>
+        {(isDirty || isAnother) && <Button label={t("common.cancel")} kind="plain" onPress={editor.discard} />}
+        <Button key="save" label={t("common.save")} onPress={saveRecord} />
+      </SideBySide>
+    </>
+  );
+
+  const form = { editor, isAnother, notices };
+  return (
+    <Screen kind="more" fullWidth title={t("common.places.homeVehicle")} footer={footer}>
+      <TwoColumns
+        left={
+          <>
+            <YearSwitch books={books} turn={place} onTurn={onTurn} />
+            {records.length > 1 && <RecordSwitch editor={editor} drafts={drafts} records={records} onTurn={onTurn} />}
+            <ShareHeadline editor={editor} />
+            {place.kind === "home" ? (
+              <HomeForm key={place.id} {...form} />
+            ) : (
+              <VehicleForm key={place.id} {...form} onLogbook={showLogbook} />
+            )}
+            <OtherYearNotices books={books} drafts={drafts} place={place} onTurn={onTurn} />
+          </>
+        }
+        right={
+          <>
+            {place.kind === "home" ? (
+              <HomeWorkings books={preview} taxYear={place.taxYear} />
+            ) : (
+              <VehicleWorkings books={preview} place={place} />
+            )}
+            {saved && <AddOrDelete editor={editor} saved={saved} drafts={drafts} onTurn={onTurn} />}
+          </>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { remove } from "@tracker/core/books/change";
+import { kmOf } from "@tracker/core/business-use/distance";
+import {
+  saveTrips,
+  type TripAnswers,
+  tripAnswers,
+  tripForm,
+  type TypedTrips,
+  type VehiclePlace,
+} from "@tracker/core/business-use/trip-form";
+import type { Trip } from "@tracker/core/records/trip";
+import { useMemo, useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { FormText } from "@/components/ui/form-fields";
+import { save } from "@/components/ui/save";
+import { Screen } from "@/components/ui/Screen";
+import { useLeaveGuard } from "@/components/ui/use-leave-guard";
+import { backToLogbook } from "@/lib/home-vehicle/addresses";
+import { tripsText } from "@/lib/home-vehicle/wording";
+import { useToday } from "@/lib/hooks/use-today";
+import { useFormat } from "@/lib/i18n/format";
+import { newId, useBooks } from "@/lib/store/books";
+import { TripDays, TripDistance } from "./trip-fields";
+
+interface Props {
+  vehicle: VehiclePlace;
+  saved?: Trip;
+  /** The trip that a new one starts from. */
+  model?: Trip;
+}
+
+export function TripEditor({ vehicle, saved, model }: Props) {
+  const { t } = useTranslation();
+  const { decimalMark } = useFormat();
+  const books = useBooks();
+  const today = useToday();
+  const setting = useMemo(
+    () => ({ books, vehicle, saved, today, decimalMark }),
+    [books, vehicle, saved, today, decimalMark],
+  );
+  const schema = useMemo(() => tripForm(setting), [setting]);
+  const [defaultValues] = useState(() => tripAnswers(setting, model));
+  const { control, handleSubmit, formState } = useForm<TripAnswers, unknown, TypedTrips>({
+    defaultValues,
+    resolver: zodResolver(schema),
+  });
+  const leave = useLeaveGuard(formState.isDirty);
+  const answers = useWatch({ control });
+  const trips = useMemo(() => schema.safeParse(answers).data, [schema, answers]);
+  // Stays set once a save is through, so that a second tap while the screen slides away logs nothing twice.
+  const [isDone, setDone] = useState(false);
+
+  async function saveAndLeave(...step: Parameters<typeof save>): Promise<void> {
+    setDone(true);
+    if (await save(...step)) leave(() => backToLogbook(vehicle));
+    else setDone(false);
+  }
+
+  const submit = handleSubmit((typed) =>
+    saveAndLeave(saveTrips(setting, typed, newId), t("homeVehicle.trip.saved", { count: typed.length })),
+  );
+
+  return (
+    <Screen
+      title={t(saved ? "homeVehicle.trip.edit" : "homeVehicle.trip.new")}
+      onBack={() => backToLogbook(vehicle)}
+      footer={
+        <>
+          {trips && (
+            <AppText variant="label" tone="secondary">
+              {tripsText(trips.length, kmOf(trips))}
+            </AppText>
+          )}
+          <Button label={t("common.save")} busy={isDone || formState.isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      <TripDays control={control} setting={setting} />
+      <FormText control={control} name="destination" label={t("homeVehicle.trip.destination")} autoCapitalize="words" />
+      <FormText
+        control={control}
+        name="purpose"
+        label={t("homeVehicle.trip.purpose")}
+        placeholder={t("homeVehicle.trip.purposePlaceholder")}
+      />
+      <TripDistance control={control} setting={setting} />
+      {saved && (
+        <Button
+          kind="danger"
+          icon="trash-outline"
+          label={t("homeVehicle.trip.delete")}
+          disabled={isDone}
+          onPress={() => saveAndLeave([remove("trip", saved.id)], t("homeVehicle.trip.deleted"))}
+        />
+      )}
+    </Screen>
+  );
+}

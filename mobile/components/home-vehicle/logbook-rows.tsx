@@ -1,0 +1,82 @@
+import type { MonthTotal } from "@tracker/core/business-use/logbook";
+import type { VehiclePlace } from "@tracker/core/business-use/trip-form";
+import type { Trip } from "@tracker/core/records/trip";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Tappable } from "@/components/ui/Tappable";
+import { openTrip } from "@/lib/home-vehicle/addresses";
+import { kmText, tripsText } from "@/lib/home-vehicle/wording";
+import { useFormat } from "@/lib/i18n/format";
+import { themedStyles } from "@/lib/theme/styles";
+import { SPACE } from "@/lib/theme/tokens";
+
+export const MonthRow = memo(function MonthRow({ total }: { total: MonthTotal }) {
+  const styles = useStyles();
+  const format = useFormat();
+  return (
+    <View style={styles.month}>
+      <AppText variant="caption" tone="secondary" role="heading" aria-level={2}>
+        {format.month(total.month)}
+      </AppText>
+      <AppText variant="label" figure>
+        {tripsText(total.tripCount, total.km)}
+      </AppText>
+    </View>
+  );
+});
+
+export const TripRow = memo(function TripRow({ vehicle, trip }: { vehicle: VehiclePlace; trip: Trip }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  // The month's heading above it gives the year.
+  const day = format.shortDay(trip.date, trip.date);
+  const km = kmText(trip.km);
+  return (
+    <Tappable
+      label={`${day}, ${trip.destination}, ${trip.purpose}, ${km}`}
+      onPress={() => openTrip(vehicle, { trip: trip.id })}
+      style={styles.trip}
+    >
+      <View style={styles.words}>
+        <AppText variant="rowTitle" numberOfLines={2}>
+          {trip.destination}
+        </AppText>
+        <AppText variant="small" tone="secondary" numberOfLines={2}>
+          {`${day} · ${trip.purpose}${trip.roundTrip ? ` · ${t("homeVehicle.trip.roundTrip")}` : ""}`}
+        </AppText>
+      </View>
+      <AppText variant="strong" figure>
+        {km}
+      </AppText>
+    </Tappable>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  month: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+    columnGap: SPACE.md,
+    paddingTop: SPACE.lg,
+    paddingBottom: SPACE.sm,
+    borderBottomWidth: 1,
+    borderColor: palette.border,
+  },
+  trip: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.md,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    backgroundColor: palette.card,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: palette.border,
+  },
+  words: { flex: 1, gap: 1 },
+}));
