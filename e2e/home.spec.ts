@@ -1,7 +1,21 @@
-import { aBusiness, aTransaction, aUseRecord, button, choice, expect, expectAccessible, field, headline, test, text, working } from "./support";
+import {
+  aBusiness,
+  aTransaction,
+  aUseRecord,
+  button,
+  choice,
+  expect,
+  expectAccessible,
+  field,
+  headline,
+  test,
+  text,
+  working,
+} from "./support";
 
 const rent = (date, dollars) => aTransaction({ categoryId: "home-rent", date, amountCents: dollars * 100 });
-const earned = (date, dollars) => aTransaction({ categoryId: "fees", direction: "income", date, amountCents: dollars * 100 });
+const earned = (date, dollars) =>
+  aTransaction({ categoryId: "fees", direction: "income", date, amountCents: dollars * 100 });
 const flat = (fields = {}) => aUseRecord({ kind: "home", totalQty: 80, businessQty: 12, ...fields });
 const tick = (page, name) => page.getByRole("checkbox", { name, exact: true }).click();
 
@@ -11,7 +25,13 @@ async function expectWorkings(page, rows) {
 
 test("a renter moves in September and carries an amount forward", async ({ page, openBooks }) => {
   await openBooks({
-    transactions: [rent("2026-08-31", 16000), rent("2026-09-01", 8400), earned("2026-05-05", 2000), rent("2027-01-01", 2100), earned("2027-01-05", 9000)],
+    transactions: [
+      rent("2026-08-31", 16000),
+      rent("2026-09-01", 8400),
+      earned("2026-05-05", 2000),
+      rent("2027-01-01", 2100),
+      earned("2027-01-05", 9000),
+    ],
   });
   await page.goto("/home-vehicle");
   await button(page, /^2026: \$24,400.00 of home costs are not claimed yet/).click();
@@ -51,7 +71,11 @@ test("a renter moves in September and carries an amount forward", async ({ page,
   await expect(field(page, "Total area")).toHaveValue("1000");
   await button(page, "Save").click();
   await expect(button(page, "Save")).toBeHidden();
-  await expectWorkings(page, ["Carried in from 2026: $800.00", "Deductible: $900.00", "Carried forward to 2028: $0.00"]);
+  await expectWorkings(page, [
+    "Carried in from 2026: $800.00",
+    "Deductible: $900.00",
+    "Carried forward to 2028: $0.00",
+  ]);
 
   await button(page, "More details").click();
   await field(page, "Carried in from last year’s return").fill("750");

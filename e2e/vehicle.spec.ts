@@ -1,8 +1,22 @@
 import { readFileSync } from "node:fs";
 import { aTrip } from "../core/test/support/trips";
-import { aTransaction, aUseRecord, button, choice, expect, expectAccessible, field, goTo, headline, test, text, working } from "./support";
+import {
+  aTransaction,
+  aUseRecord,
+  button,
+  choice,
+  expect,
+  expectAccessible,
+  field,
+  goTo,
+  headline,
+  test,
+  text,
+  working,
+} from "./support";
 
-const spent = (categoryId, date, dollars, fields = {}) => aTransaction({ categoryId, date, amountCents: dollars * 100, ...fields });
+const spent = (categoryId, date, dollars, fields = {}) =>
+  aTransaction({ categoryId, date, amountCents: dollars * 100, ...fields });
 const tick = (page, name) => page.getByRole("checkbox", { name, exact: true }).click();
 const civic = (fields = {}) => aUseRecord({ id: "car", name: "Civic", ...fields });
 
@@ -70,7 +84,12 @@ test("a driver keeps a logbook and changes cars in June", async ({ page, openBoo
   await button(page, "I changed vehicles").click();
   await button(page, "More details").click();
   await tick(page, "Take total km from the odometer");
-  await fillIn(page, { Name: "Kona", "In use from": "2026-06-15", "Opening odometer": "12", "Closing odometer": "1,812" });
+  await fillIn(page, {
+    Name: "Kona",
+    "In use from": "2026-06-15",
+    "Opening odometer": "12",
+    "Closing odometer": "1,812",
+  });
   await expect(text(page, /Civic will end on Jun 14, 2026.* 1 trip logged after that day moves/)).toBeVisible();
   await button(page, "Save").click();
   await expect(headline(page)).toContainText("900 of 1,800 km");
@@ -120,7 +139,11 @@ test("trips are edited, deleted, brought back and exported", async ({ page, open
 
   const download = page.waitForEvent("download");
   await button(page, "Export").click();
-  expect(readFileSync(await (await download).path(), "utf8").split("\r\n").slice(1, 3)).toEqual([
+  expect(
+    readFileSync(await (await download).path(), "utf8")
+      .split("\r\n")
+      .slice(1, 3),
+  ).toEqual([
     "2026-03-10,'=HYPERLINK(),Client pickup,25,no,,,Civic",
     "2026-04-01,Lévis,Client pickup,30.3,no,1000.1,1030.4,Civic",
   ]);
@@ -160,7 +183,10 @@ test("each bad figure gets its message at the field, and what was typed stays", 
   const dates = { "In use from": "2026-06-02", "In use until": "2026-06-01" };
   await expectRefused({ "Business km": "50", ...dates }, "The end can't be before the start.");
   await expectRefused({ "In use until": "2027-01-01" }, "Choose a date in this tax year.");
-  await expectRefused({ "In use until": "2026-12-01", "Year acquired": "2027" }, "This can't be later than the tax year.");
+  await expectRefused(
+    { "In use until": "2026-12-01", "Year acquired": "2027" },
+    "This can't be later than the tax year.",
+  );
   await tick(page, "Take total km from the odometer");
   const readings = { "Opening odometer": "5000", "Closing odometer": "4000" };
   await expectRefused({ "Year acquired": "2024", ...readings }, "This reading is lower than the one before it.");
@@ -168,10 +194,16 @@ test("each bad figure gets its message at the field, and what was typed stays", 
 
   await button(page, /^Logbook/).click();
   await button(page, "Add a trip").click();
-  await expectRefused({ Destination: "Depot", Purpose: "Parts", Kilometres: "5", Date: "2026-06-01" }, /was not in use/);
+  await expectRefused(
+    { Destination: "Depot", Purpose: "Parts", Kilometres: "5", Date: "2026-06-01" },
+    /was not in use/,
+  );
   await expectRefused({ Date: "2026-07-01", Kilometres: "-5" }, "Leave out the minus sign.");
   await choice(page, "Odometer").click();
-  await expectRefused({ "Start reading": "5100", "End reading": "5099" }, "This reading is lower than the one before it.");
+  await expectRefused(
+    { "Start reading": "5100", "End reading": "5099" },
+    "This reading is lower than the one before it.",
+  );
   await button(page, "Back").click();
   await button(page, "Keep editing").click();
   await expect(field(page, "Destination")).toHaveValue("Depot");

@@ -5,14 +5,14 @@ import { useTranslation } from "react-i18next";
 import { Workings } from "@/components/ui/Workings";
 import { recordName, shareText } from "@/lib/home-vehicle/wording";
 import { useFormat } from "@/lib/i18n/format";
-import { CostsFootnote, Footnote, useCostRow, useFormLine, YearSection } from "./worksheet-parts";
+import { CostsFootnote, Footnote, useCostRow, useLineOf, YearSection } from "./worksheet-parts";
 
 /** T2125 Part 7, for all of the year's homes together. */
 export function HomeWorkings({ books, taxYear }: { books: Books; taxYear: number }) {
   const { t } = useTranslation();
   const format = useFormat();
   const costRow = useCostRow(books, taxYear);
-  const line = useFormLine(books, "home");
+  const line = useLineOf("home");
   const sheet = homeWorksheet(books, taxYear);
   const { homes, costs, missing, isLimited } = sheet;
   const row = (label: string, cents: number) => ({ label, value: format.money(cents) });

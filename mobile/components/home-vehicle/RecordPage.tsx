@@ -2,6 +2,7 @@ import type { Books } from "@tracker/core/books/books";
 import type { RecordAnswers } from "@tracker/core/business-use/record-answers";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
+import { FiledPeriodNotice } from "@/components/taxes/FiledPeriodNotice";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { save } from "@/components/ui/save";
@@ -51,6 +52,7 @@ export function RecordPage({ books, drafts, records, shown, onTurn }: Props) {
 
   const notices = (
     <>
+      <FiledPeriodNotice changes={editor.settledChanges} />
       <RecordNotices editor={editor} />
       {!saved && !isDirty && records.length === 1 && <StartFromYearBefore editor={editor} drafts={drafts} />}
     </>

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { remove } from "@tracker/core/books/change";
+import { type Change, remove } from "@tracker/core/books/change";
 import { kmOf } from "@tracker/core/business-use/distance";
 import {
   saveTrips,
@@ -13,6 +13,8 @@ import type { Trip } from "@tracker/core/records/trip";
 import { useMemo, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { filedEffectTexts } from "@/components/taxes/difference-words";
+import { FiledPeriodNotice } from "@/components/taxes/FiledPeriodNotice";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { FormText } from "@/components/ui/form-fields";
@@ -20,6 +22,7 @@ import { save } from "@/components/ui/save";
 import { Screen } from "@/components/ui/Screen";
 import { useLeaveGuard } from "@/components/ui/use-leave-guard";
 import { backToLogbook } from "@/lib/home-vehicle/addresses";
+import { useSettled } from "@/lib/home-vehicle/use-settled";
 import { tripsText } from "@/lib/home-vehicle/wording";
 import { useToday } from "@/lib/hooks/use-today";
 import { useFormat } from "@/lib/i18n/format";
@@ -51,12 +54,14 @@ export function TripEditor({ vehicle, saved, model }: Props) {
   const leave = useLeaveGuard(formState.isDirty);
   const answers = useWatch({ control });
   const trips = useMemo(() => schema.safeParse(answers).data, [schema, answers]);
+  const pending = useSettled(useMemo(() => (trips ? saveTrips(setting, trips, newId) : []), [setting, trips]));
   // Stays set once a save is through, so that a second tap while the screen slides away logs nothing twice.
   const [isDone, setDone] = useState(false);
 
-  async function saveAndLeave(...step: Parameters<typeof save>): Promise<void> {
+  async function saveAndLeave(changes: readonly Change[], doneText: string): Promise<void> {
     setDone(true);
-    if (await save(...step)) leave(() => backToLogbook(vehicle));
+    const effects = filedEffectTexts(changes, "now").join(" ");
+    if (await save(changes, effects ? `${doneText}. ${effects}` : doneText)) leave(() => backToLogbook(vehicle));
     else setDone(false);
   }
 
@@ -88,6 +93,7 @@ export function TripEditor({ vehicle, saved, model }: Props) {
         placeholder={t("homeVehicle.trip.purposePlaceholder")}
       />
       <TripDistance control={control} setting={setting} />
+      {!isDone && <FiledPeriodNotice changes={pending} />}
       {saved && (
         <Button
           kind="danger"

@@ -7,14 +7,14 @@ import { Workings } from "@/components/ui/Workings";
 import { recordName, shareText } from "@/lib/home-vehicle/wording";
 import { useFormat } from "@/lib/i18n/format";
 import { LimitWorkings } from "./LimitWorkings";
-import { CostsFootnote, Footnote, useCostRow, useFormLine, YearSection } from "./worksheet-parts";
+import { CostsFootnote, Footnote, useCostRow, useLineOf, YearSection } from "./worksheet-parts";
 
 /** T2125 Chart A for one vehicle, then the form's line where more than that vehicle goes into it. */
 export function VehicleWorkings({ books, place: { id, taxYear } }: { books: Books; place: RecordPlace }) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const costRow = useCostRow(books, taxYear);
-  const line = useFormLine(books, "vehicle");
+  const line = useLineOf("vehicle");
   const sheet = vehicleWorksheet(books, taxYear);
   const chart = sheet.vehicles.find(({ record }) => record.id === id);
   const hasOthers = sheet.vehicles.some((other) => other !== chart) || sheet.inFullWithoutVehicle.length > 0;

@@ -3,6 +3,7 @@ import { answersForAnother, answersFromYearBefore } from "@tracker/core/business
 import { removeRecord } from "@tracker/core/business-use/records";
 import type { UseRecord } from "@tracker/core/records/use-record";
 import { useTranslation } from "react-i18next";
+import { filedEffectTexts } from "@/components/taxes/difference-words";
 import { Button } from "@/components/ui/Button";
 import { ask, confirm } from "@/components/ui/dialogs";
 import { save } from "@/components/ui/save";
@@ -65,7 +66,11 @@ export function AddOrDelete({
   async function remove(): Promise<void> {
     const count = logbookOf(books.trips, place.id).trips.length;
     const year = format.taxYear(place.taxYear, books.business.fiscalYearStart);
-    const consequences = [t("homeVehicle.deleteDetail"), count > 0 && t("homeVehicle.vehicle.deletesTrips", { count })];
+    const consequences = [
+      t("homeVehicle.deleteDetail"),
+      count > 0 && t("homeVehicle.vehicle.deletesTrips", { count }),
+      ...filedEffectTexts(removeRecord(books, place.id), "would"),
+    ];
     const isConfirmed = await confirm({
       title: t("homeVehicle.deleteTitle", { name, year }),
       message: consequences.filter(Boolean).join(" "),

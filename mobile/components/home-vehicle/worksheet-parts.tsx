@@ -1,6 +1,5 @@
 import type { Books } from "@tracker/core/books/books";
 import { taxYearRange } from "@tracker/core/calendar/fiscal-year";
-import { categoriesById, formLineOf } from "@tracker/core/categories/catalogue";
 import type { CategoryTotal } from "@tracker/core/deductions/category-totals";
 import { isProvisionalYear } from "@tracker/core/deductions/year-end";
 import type { UseKind } from "@tracker/core/records/use-record";
@@ -10,6 +9,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { Section } from "@/components/ui/Section";
 import type { Working } from "@/components/ui/Workings";
+import { useCategories, useCategoryNames, useFormLine } from "@/lib/categories/use-category-names";
 import { useToday } from "@/lib/hooks/use-today";
 import { useFormat } from "@/lib/i18n/format";
 import { openMatches } from "@/lib/navigation/destinations";
@@ -17,22 +17,17 @@ import { openMatches } from "@/lib/navigation/destinations";
 /** Makes a category's row, which opens the transactions behind it. */
 export function useCostRow({ business }: Books, taxYear: number) {
   const { money } = useFormat();
-  const { t } = useTranslation();
+  const nameOf = useCategoryNames();
   const year = taxYearRange(taxYear, business.fiscalYearStart);
   return ({ category, amounts }: CategoryTotal, useRecord?: string): Working => ({
-    label: category.own?.label ?? t(`categories.names.${category.builtInId}`),
+    label: nameOf(category.id),
     value: money(amounts.businessCostCents),
     onPress: () => openMatches({ ...year, status: "business", category: category.id, ...(useRecord && { useRecord }) }),
   });
 }
 
-/** "Line 9281", or a corporation's GIFI code. */
-export function useFormLine({ business, categories }: Books, kind: UseKind): string {
-  const { t } = useTranslation();
-  const category = categoriesById(categories).get(kind);
-  const line = category && formLineOf(category, business.structure);
-  return t(business.structure === "incorporated" ? "homeVehicle.sheet.gifi" : "homeVehicle.sheet.line", { line });
-}
+/** The form's line for all of a kind's costs, in words. */
+export const useLineOf = (kind: UseKind): string => useFormLine(useCategories().get(kind)).inWords;
 
 interface SectionProps {
   books: Books;
