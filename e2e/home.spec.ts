@@ -46,7 +46,7 @@ test("a renter moves in September and carries an amount forward", async ({ page,
   await choice(page, "Square feet").click();
   await field(page, "Total area").fill("1,000");
   await field(page, "Business area").fill("200");
-  await button(page, "More details").click();
+  await button(page, /^More details/).click();
   await tick(page, "I also live in this space");
   await field(page, "Business hours a week").fill("40");
   await button(page, "Save").click();
@@ -77,7 +77,7 @@ test("a renter moves in September and carries an amount forward", async ({ page,
     "Carried forward to 2028: $0.00",
   ]);
 
-  await button(page, "More details").click();
+  await button(page, /^More details/).click();
   await field(page, "Carried in from last year’s return").fill("750");
   await expectWorkings(page, ["Carried in, as you entered it: $750.00", "Deductible: $850.00"]);
 });
@@ -109,7 +109,7 @@ test("a space that does not qualify deducts nothing, and a week has 168 hours", 
   await button(page, "Cancel").click();
   await expect(headline(page)).toContainText("15%");
 
-  await button(page, "More details").click();
+  await button(page, /^More details/).click();
   await tick(page, "I also live in this space");
   await field(page, "Business hours a week").fill("169");
   await expect(text(page, "A week has 168 hours.")).toBeVisible();
@@ -120,8 +120,8 @@ test("a corporation sees its share with no limit and nothing carried", async ({ 
   await openBooks({ business, useRecords: [flat()], transactions: [rent("2025-08-01", 1000)] });
   await page.goto("/home-vehicle?kind=home&year=2026");
   await expectWorkings(page, ["Business share, 15% of $1,000.00: $150.00", "Deductible: $150.00"]);
-  await expect(page.getByRole("heading", { name: /GIFI 8910/ })).toBeVisible();
+  await expect(page.getByRole("heading", { name: /code 8910/ })).toBeVisible();
   await expect(text(page, "costs that the company pays, or repays to you")).toBeVisible();
-  await button(page, "More details").click();
+  await button(page, /^More details/).click();
   await expect(text(page, /Carried|Limit/)).toHaveCount(0);
 });

@@ -75,14 +75,14 @@ test("a driver keeps a logbook and changes cars in June", async ({ page, openBoo
 
   await button(page, "Back").click();
   await expect(headline(page)).toContainText("The share shows once the total km is in");
-  await button(page, "More details").click();
+  await button(page, /^More details/).click();
   await fillIn(page, { "Total km": "9000", Name: "Civic" });
   await button(page, "Save").click();
   await expect(headline(page)).toContainText("35%");
 
   await button(page, "Add another vehicle").click();
   await button(page, "I changed vehicles").click();
-  await button(page, "More details").click();
+  await button(page, /^More details/).click();
   await tick(page, "Take total km from the odometer");
   await fillIn(page, {
     Name: "Kona",
@@ -111,9 +111,9 @@ test("a driver keeps a logbook and changes cars in June", async ({ page, openBoo
   await expect(field(page, "Closing odometer")).toHaveValue("");
   await button(page, "Save").click();
   await button(page, /^Logbook/).click();
-  await button(page, /^Log again: Ottawa, Fare, 900/).click();
+  await button(page, /^Log again: Ottawa, Fare · 900/).click();
   await button(page, "Save").click();
-  await expect(button(page, /^Jan 6, Ottawa, Fare, 900/)).toBeVisible();
+  await expect(button(page, /^Ottawa, Jan 6 · Fare · Round trip, 900/)).toBeVisible();
 
   const second = await anotherDevice(email);
   await second.goto("/home-vehicle?kind=vehicle&year=2027");
@@ -125,13 +125,13 @@ test("trips are edited, deleted, brought back and exported", async ({ page, open
   const trips = [aTrip({ destination: "=HYPERLINK()" }), aTrip({ date: "2026-04-01", destination: "Lévis" })];
   await openBooks({ useRecords: [civic()], trips });
   await page.goto("/logbook?vehicle=car&year=2026");
-  await button(page, /^Apr 1, Lévis/).click();
+  await button(page, /^Lévis, Apr 1/).click();
   await choice(page, "Odometer").click();
   await fillIn(page, { "Start reading": "1000.1", "End reading": "1030.4" });
   await button(page, "Save").click();
   await expect(headline(page)).toContainText("55.3 km");
 
-  await button(page, /^Apr 1, Lévis/).click();
+  await button(page, /^Lévis, Apr 1/).click();
   await button(page, "Delete this trip").click();
   await expect(headline(page)).toContainText("25 km1 trip");
   await button(page, "Undo").click();
@@ -179,7 +179,7 @@ test("each bad figure gets its message at the field, and what was typed stays", 
   await expectRefused({ "Business km": "0", "Total km": "0" }, "Enter more than 0.");
   await expectRefused({ "Total km": "a lot" }, /Enter a number/);
   await expectRefused({ "Total km": "100", "Business km": "101" }, "This can't be more than the total.");
-  await button(page, "More details").click();
+  await button(page, /^More details/).click();
   const dates = { "In use from": "2026-06-02", "In use until": "2026-06-01" };
   await expectRefused({ "Business km": "50", ...dates }, "The end can't be before the start.");
   await expectRefused({ "In use until": "2027-01-01" }, "Choose a date in this tax year.");

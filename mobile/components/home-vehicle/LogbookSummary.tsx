@@ -51,7 +51,7 @@ export function LogbookSummary({ books, vehicle, logbook }: Props) {
                 key={id}
                 title={destination}
                 detail={`${purpose} · ${kmText(km)}`}
-                spokenLabel={`${t("homeVehicle.logbook.again")}: ${destination}, ${purpose}, ${kmText(km)}`}
+                spokenLabel={`${t("homeVehicle.logbook.again")}: ${destination}, ${purpose} · ${kmText(km)}`}
                 trailing={<Icon name="add-circle-outline" tone="goldText" size={24} />}
                 onPress={() => openTrip(vehicle, { again: id })}
               />

@@ -33,10 +33,11 @@ export const TripRow = memo(function TripRow({ vehicle, trip }: { vehicle: Vehic
   const format = useFormat();
   // The month's heading above it gives the year.
   const day = format.shortDay(trip.date, trip.date);
+  const detail = `${day} · ${trip.purpose}${trip.roundTrip ? ` · ${t("homeVehicle.trip.roundTrip")}` : ""}`;
   const km = kmText(trip.km);
   return (
     <Tappable
-      label={`${day}, ${trip.destination}, ${trip.purpose}, ${km}`}
+      label={`${trip.destination}, ${detail}, ${km}`}
       onPress={() => openTrip(vehicle, { trip: trip.id })}
       style={styles.trip}
     >
@@ -45,7 +46,7 @@ export const TripRow = memo(function TripRow({ vehicle, trip }: { vehicle: Vehic
           {trip.destination}
         </AppText>
         <AppText variant="small" tone="secondary" numberOfLines={2}>
-          {`${day} · ${trip.purpose}${trip.roundTrip ? ` · ${t("homeVehicle.trip.roundTrip")}` : ""}`}
+          {detail}
         </AppText>
       </View>
       <AppText variant="strong" figure>

@@ -117,7 +117,6 @@ export function MoreDetails({ editor, fields, rows, children }: DetailsProps) {
         <ListRow
           icon="options-outline"
           title={title}
-          spokenLabel={title}
           detail={t(`homeVehicle.${editor.place.kind}.details`)}
           trailing={<Icon name={isOpen ? "chevron-up" : "chevron-down"} tone="secondary" size={18} />}
           onPress={() => setOpen(!isOpen)}
