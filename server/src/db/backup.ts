@@ -2,6 +2,7 @@ import { execFile } from "node:child_process";
 import { existsSync } from "node:fs";
 import { mkdir, open, rename, rm, stat } from "node:fs/promises";
 import { dirname, join, resolve } from "node:path";
+import { unescape } from "node:querystring";
 import { promisify } from "node:util";
 import Sqlite from "better-sqlite3";
 import { errorCode, SetupProblem } from "../errors";
@@ -23,7 +24,7 @@ async function dumpPostgres(databaseUrl: string, target: string): Promise<void> 
   // Arguments are visible to every user of the machine, so the password goes by the environment.
   const password = /^[^/]+\/\/[^:/]*:([^/]*)@/.exec(databaseUrl)?.[1];
   const address = password ? databaseUrl.replace(`:${password}@`, "@") : databaseUrl;
-  const env = password ? { ...process.env, PGPASSWORD: decodeURIComponent(password) } : process.env;
+  const env = password ? { ...process.env, PGPASSWORD: unescape(password) } : process.env;
   try {
     await promisify(execFile)("pg_dump", ["--format=custom", "--no-password", "--file", target, address], { env });
   } catch (error) {

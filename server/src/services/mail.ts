@@ -1,3 +1,4 @@
+import { unescape } from "node:querystring";
 import { createTransport } from "nodemailer";
 import { isLoopback, type Settings } from "../settings";
 import { CODE_MINUTES } from "./sign-in";
@@ -30,7 +31,7 @@ export function codeSender({ SMTP_URL, MAIL_FROM }: Settings): SendCode {
     greetingTimeout: MAIL_TIMEOUT,
     socketTimeout: MAIL_TIMEOUT,
   });
-  const login = decodeURIComponent(server.username);
+  const login = unescape(server.username);
   const from = MAIL_FROM ?? (login.includes("@") ? login : `no-reply@${server.hostname}`);
   return (to, code, language) => transport.sendMail({ from, to, ...CODE_MAIL[language](code) });
 }

@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from "node:crypto";
-import type { UserRow } from "../db/schema";
+import type { Db, UserRow } from "../db/schema";
 import { Refusal } from "../errors";
 import { DAY } from "../time";
 import type { Context } from "./context";
@@ -23,14 +23,26 @@ export async function openSession({ db, now }: Context, userId: string): Promise
   return token;
 }
 
-export async function resumeSession({ db, now }: Context, token: string): Promise<Session> {
-  const [tokenHash, time] = [hashToken(token), now()];
-  const found = await db
+const compileLookUp = (db: Db) =>
+  db
     .selectFrom("sessions")
     .innerJoin("users", "users.id", "sessions.userId")
     .select(["userId", "expiresAt", "sequence", "tag"])
-    .where("tokenHash", "=", tokenHash)
-    .executeTakeFirst();
+    .where("tokenHash", "=", "")
+    .compile();
+
+const lookUps = new WeakMap<Db, ReturnType<typeof compileLookUp>>();
+
+/** Every request runs this query, so it is built once. */
+async function findSession(db: Db, tokenHash: string) {
+  const query = lookUps.get(db) ?? compileLookUp(db);
+  lookUps.set(db, query);
+  return (await db.executeQuery({ ...query, parameters: [tokenHash] } as typeof query)).rows[0];
+}
+
+export async function resumeSession({ db, now }: Context, token: string): Promise<Session> {
+  const [tokenHash, time] = [hashToken(token), now()];
+  const found = await findSession(db, tokenHash);
   if (!found || found.expiresAt <= time) throw notSignedIn();
   // At most daily, so that polling does not write.
   if (found.expiresAt < time + SESSION_LIFE - DAY) {

@@ -1,3 +1,4 @@
+import { unescape } from "node:querystring";
 import type { DayRange } from "@tracker/core/calendar/day";
 import { Refusal } from "../../errors";
 import { logFailure } from "../../log";
@@ -62,7 +63,7 @@ export async function claimAccess(claimAddress: URL): Promise<string> {
 /** Returns null when access was revoked. */
 export async function fetchAccountSet(accessUrl: string, days: DayRange): Promise<AccountSet | null> {
   const { username, password } = new URL(accessUrl);
-  const credentials = Buffer.from(`${decodeURIComponent(username)}:${decodeURIComponent(password)}`);
+  const credentials = Buffer.from(`${unescape(username)}:${unescape(password)}`);
   const url = below(accessUrl, "accounts");
   url.search = new URLSearchParams({
     version: "2",
