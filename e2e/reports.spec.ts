@@ -100,11 +100,11 @@ test("a whole year shows its limits under the deductions, and the T2125 after th
   await page.goBack();
   await button(page, /^T2125, line by line/).click();
   await expectRows(page, [
-    "Gross income: $5,000.00",
-    "Total expenses: $4,258.33",
-    "Net income before adjustments: $741.67",
-    "Business-use-of-home expenses: $741.67",
-    "Your net income: $0.00",
+    "Gross income 8299: $5,000.00",
+    "Total expenses 9368: $4,258.33",
+    "Net income before adjustments 9369: $741.67",
+    "Business-use-of-home expenses 9945: $741.67",
+    "Your net income 9946: $0.00",
   ]);
   await expectAccessible(page);
 });
@@ -118,10 +118,10 @@ test("a corporation gets Schedule 125, with meals whole and half added back", as
   await expect(working(page, "Software and subscriptions 9150: $20.00")).toBeVisible();
   await button(page, /^Schedule 125, line by line/).click();
   await expectRows(page, [
-    "Meals and entertainment: $80.00",
-    "Net non-farming income: $4,900.00",
-    "Non-deductible meals and entertainment: $40.00",
-    "Net income for tax purposes: $4,940.00",
+    "Meals and entertainment 8523: $80.00",
+    "Net non-farming income 9369: $4,900.00",
+    "Non-deductible meals and entertainment 121: $40.00",
+    "Net income for tax purposes 300: $4,940.00",
   ]);
 });
 

@@ -77,10 +77,10 @@ test("an ended period is marked Paid and Filed, which another device sees and ca
   await goTo(other, "Taxes");
   await lastQuarter(other).click();
   for (const line of [
-    "Sales and other revenue: $1,000.00",
-    "Total GST/HST: $130.00",
-    "Total input tax credits: $13.00",
-    "Net tax: $117.00",
+    "Sales and other revenue 101: $1,000.00",
+    "Total GST/HST 105: $130.00",
+    "Total input tax credits 108: $13.00",
+    "Net tax 109: $117.00",
   ]) {
     await expect(working(other, line)).toBeVisible();
   }
@@ -108,7 +108,7 @@ test("a change after filing shows as filed, now and difference, until it is file
   for (const row of ["Filed: $130.00", "Now: $117.00", "Difference: −$13.00"])
     await expect(working(page, row)).toBeVisible();
   await button(page, /^I have filed the new figures/).click();
-  await expect(working(page, "Net tax: $117.00")).toBeVisible();
+  await expect(working(page, "Net tax 109: $117.00")).toBeVisible();
   await expect(text(page, /is now off/)).toBeHidden();
 });
 
