@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import { aTransaction, button, choice, expect, expectAccessible, field, signIn, test, text } from "./support";
 
 test("the profile is edited, asks before losing changes, and needs the day on which registration ended", async ({
@@ -89,6 +90,10 @@ test("deleting all data offers the export first, then ends the account", async (
   await page.goto("/settings");
   await button(page, "Delete all data").click();
   await expect(text(page, "The CRA expects you to keep your records for six years.")).toBeVisible();
+  const download = page.waitForEvent("download");
+  await button(page, "Export").click();
+  const exported = readFileSync(await (await download).path(), "utf8");
+  expect(exported.match(/^\d{4}-\d\d-\d\d/gm).sort()).toEqual(["2021-03-04", "2026-11-10"]);
 
   await button(page, "Delete all data").click();
   await button(page, "Delete everything").click();

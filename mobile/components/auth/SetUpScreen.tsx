@@ -6,19 +6,26 @@ import { NothingHere, Waiting } from "@/components/ui/NothingHere";
 import { Screen } from "@/components/ui/Screen";
 import { problemText } from "@/lib/i18n";
 import { useBooksStatus } from "@/lib/store/books";
-import { signOut } from "@/lib/store/session";
+import { signOut, startSession } from "@/lib/store/session";
 import { syncNow, useSyncStatus } from "@/lib/store/sync-status";
 
 /** Between signing in and having books to show. Onboarding starts only once the server has said that there are none. */
 export function SetUpScreen() {
   const { t } = useTranslation();
   const phase = useBooksStatus((status) => status.phase);
+  const problem = useBooksStatus((status) => status.problem ?? "storage");
   const online = useSyncStatus((status) => status.online);
   if (phase === "needs-onboarding") return <Onboarding />;
   if (phase === "unreadable") {
     return (
       <Screen kind="alone" title={t("common.appName")}>
-        <NothingHere icon="lock-closed-outline" title={t("auth.unreadable")} text={t("auth.unreadableDetail")} />
+        <NothingHere
+          icon="lock-closed-outline"
+          title={t("auth.unreadable")}
+          text={t(`auth.unreadableBecause.${problem}`)}
+        >
+          <Button label={t("common.retry")} onPress={startSession} />
+        </NothingHere>
       </Screen>
     );
   }

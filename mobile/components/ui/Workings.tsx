@@ -33,7 +33,7 @@ function WorkingRow({ label, value, line, total, onPress }: Working) {
       </AppText>
     </>
   );
-  const spoken = `${label}: ${value}`;
+  const spoken = `${label}${line ? ` ${line}` : ""}: ${value}`;
   return onPress ? (
     <Tappable label={spoken} onPress={() => onPress()} style={style}>
       {content}
