@@ -10,16 +10,15 @@ import { Button } from "@/components/ui/Button";
 import { NothingHere } from "@/components/ui/NothingHere";
 import { Notice } from "@/components/ui/Notice";
 import { refreshLinkedAccounts } from "@/lib/banks/refresh";
-import { useFormat } from "@/lib/i18n/format";
 import { openImport, openMatches, openNewTransaction } from "@/lib/navigation/destinations";
 import { useBooks, useBooksStatus } from "@/lib/store/books";
 import { usePalette } from "@/lib/theme/styles";
 import { useWarmUp } from "@/lib/transactions/use-month-by-month";
+import { counted } from "@/lib/transactions/wording";
 import { SortingScreen } from "./SortingScreen";
 
 export function InboxScreen() {
   const { t } = useTranslation();
-  const format = useFormat();
   const books = useBooks();
   const isComplete = useBooksStatus(({ complete }) => complete);
   const rows = unsortedRows(books);
@@ -46,7 +45,7 @@ export function InboxScreen() {
       {uncategorized > 0 && (
         <Notice
           icon="pricetag-outline"
-          text={t("inbox.uncategorized", { count: uncategorized, number: format.quantity(uncategorized) })}
+          text={t("inbox.uncategorized", counted(uncategorized))}
           action={{ label: t("common.fix"), onPress: () => openMatches({ flag: "uncategorized" }) }}
         />
       )}

@@ -1,11 +1,12 @@
 import type { Books } from "@tracker/core/books/books";
 import type { Transaction } from "@tracker/core/records/transaction";
 import { startingTick, type TaxTick } from "@tracker/core/transactions/inbox-pick";
+import { titleOf } from "@tracker/core/transactions/search";
 import { openPortion } from "@tracker/core/transactions/sorting";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { CategorySheet } from "@/components/inbox/CategoryPanel";
+import { CategorySheet } from "@/components/categories/CategorySheet";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { CheckRow } from "@/components/ui/CheckRow";
@@ -61,6 +62,8 @@ export function SortSheet({ books, row, onFinish }: Props) {
   );
   return (
     <CategorySheet
+      title={titleOf(row)}
+      amountCents={amountCents}
       subject={{ ...row, amountCents, direction }}
       header={header}
       onPick={(categoryId) => onFinish(categoryId, tick)}

@@ -1,10 +1,10 @@
-import type { FlashListRef } from "@shopify/flash-list";
 import type { Books } from "@tracker/core/books/books";
 import type { Transaction } from "@tracker/core/records/transaction";
 import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, type ScrollViewProps } from "react-native";
 import { ListScreen } from "@/components/transactions/ListScreen";
+import type { ListHandle } from "@/components/transactions/RecyclingList";
 import { AboveRows, RowList, RowsHeading } from "@/components/transactions/RowList";
 import { useSteps } from "@/components/transactions/use-steps";
 import { AppText } from "@/components/ui/AppText";
@@ -48,7 +48,7 @@ export function SortingScreen({ title, kind, books, rows, count, notices, empty,
   const { sort, picking, finish } = useSorting(steps);
   const { ids, toggle } = selection;
 
-  const list = useRef<FlashListRef<Transaction>>(null);
+  const list = useRef<ListHandle>(null);
   const [place, setPlace] = useState(0);
   const at = Math.max(0, Math.min(place, rows.length - 1));
   const current = rows[at];
@@ -119,7 +119,8 @@ export function SortingScreen({ title, kind, books, rows, count, notices, empty,
       }
     >
       <RowList
-        ref={list}
+        listRef={list}
+        isHeld={picking !== null}
         firstItems={firstItems}
         renderItem={renderItem}
         keyExtractor={idOf}

@@ -31,13 +31,14 @@ interface Props extends RowProps {
   buttons: "beside" | "below" | null;
   /** The arrow keys act on this row. */
   isCurrent: boolean;
-  /** Resolves once the row has been saved, or has failed to be. */
+  /** Resolves once the sorting is over, well or not. A row that is still there then slides back. */
   onSort: (row: Transaction, side: Side) => Promise<void>;
 }
 
-function sideOfRelease(distance: number, speed: number): Side | null {
+/** A row that went far enough and was pulled back is a change of mind, however fast. */
+function sideOfRelease(distance: number, speed: number, wasArmed: boolean): Side | null {
   "worklet";
-  const isFlick = Math.abs(distance) > SORT_DISTANCE / 2 && Math.sign(distance) * speed > FLICK_SPEED;
+  const isFlick = !wasArmed && Math.abs(distance) > SORT_DISTANCE / 2 && Math.sign(distance) * speed > FLICK_SPEED;
   if (Math.abs(distance) < SORT_DISTANCE && !isFlick) return null;
   return distance > 0 ? "business" : "personal";
 }
@@ -47,6 +48,7 @@ export const SwipeRow = memo(function SwipeRow({ row, buttons, isCurrent, onSort
   const styles = useStyles();
   const { frame } = useRowFrame();
   const offset = useSharedValue(0);
+  const wasArmed = useSharedValue(false);
   const [draggedId, setDraggedId] = useState<string | null>(null);
   const isDragged = draggedId === row.id;
   const isSelecting = face.isSelected !== undefined;
@@ -64,19 +66,23 @@ export const SwipeRow = memo(function SwipeRow({ row, buttons, isCurrent, onSort
       .enabled(!isSelecting)
       .activeOffsetX([-START_DISTANCE, START_DISTANCE])
       .failOffsetY([-2 * START_DISTANCE, 2 * START_DISTANCE])
-      .onStart(() => scheduleOnRN(setDraggedId, id))
+      .onStart(() => {
+        wasArmed.set(false);
+        scheduleOnRN(setDraggedId, id);
+      })
       .onUpdate(({ translationX }) => {
         const isArmed = Math.abs(translationX) >= SORT_DISTANCE;
         if (isArmed !== Math.abs(offset.get()) >= SORT_DISTANCE) scheduleOnRN(hapticTick);
+        if (isArmed) wasArmed.set(true);
         offset.set(translationX);
       })
       .onEnd(({ translationX, velocityX }, isLifted) => {
-        const side = isLifted ? sideOfRelease(translationX, velocityX) : null;
+        const side = isLifted ? sideOfRelease(translationX, velocityX, wasArmed.get()) : null;
         if (side && Math.abs(offset.get()) < SORT_DISTANCE) scheduleOnRN(hapticTick);
         if (side) offset.set(withTiming(Math.sign(translationX) * OFF_SCREEN, SLIDE));
         scheduleOnRN(release, side);
       });
-  }, [offset, row, isSelecting, onSort]);
+  }, [offset, wasArmed, row, isSelecting, onSort]);
 
   const following = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const spoken = (side: Side) => t(`inbox.mark.${side}`, { title: face.title });

@@ -22,6 +22,7 @@ interface Picking {
   readonly row: Transaction;
   readonly before: Books;
   readonly swiped: Promise<Receipt | null>;
+  close(): void;
 }
 
 function liveRow(id: string): Transaction | null {
@@ -52,8 +53,14 @@ export function useSorting({ saveStep, announce, dismiss }: Steps) {
       const swiped = save(isBusiness ? [] : [edit("transaction", pickFor(before, row, null, null).row)]);
       hideToast();
       dismiss();
-      setPicking({ row, before, swiped });
-      if (!(await swiped)) setPicking(null);
+      await new Promise<void>((resolve) => {
+        const close = () => {
+          setPicking(null);
+          resolve();
+        };
+        setPicking({ row, before, swiped, close });
+        void swiped.then((receipt) => receipt ?? close());
+      });
     },
     [saveStep, dismiss],
   );
@@ -61,7 +68,7 @@ export function useSorting({ saveStep, announce, dismiss }: Steps) {
   /** Without a category, the sheet was closed and the transaction stays Business and Uncategorized. */
   async function finish(categoryId: string | null, tick: TaxTick | null) {
     if (!picking) return;
-    setPicking(null);
+    picking.close();
     const swipe = await picking.swiped;
     const [books, now] = [currentBooks(), liveRow(picking.row.id)];
     const title = titleOf(picking.row);

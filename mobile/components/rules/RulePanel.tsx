@@ -2,23 +2,21 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { Books } from "@tracker/core/books/books";
 import { edit, remove } from "@tracker/core/books/change";
 import { categoriesById } from "@tracker/core/categories/catalogue";
-import { pickableCategories } from "@tracker/core/categories/picker";
 import type { SortingRule } from "@tracker/core/records/sorting-rule";
 import { ruleForm, ruleFormValues, ruleTaxChoices, taxKey } from "@tracker/core/transactions/rule-form";
 import { Controller, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { CategoryField } from "@/components/categories/CategoryField";
 import { Button } from "@/components/ui/Button";
 import { FormChoice, FormSelect, FormText } from "@/components/ui/form-fields";
 import { Panel } from "@/components/ui/Panel";
 import { save } from "@/components/ui/save";
-import { SelectField } from "@/components/ui/SelectField";
 import { SideBySide } from "@/components/ui/SideBySide";
 import { useToday } from "@/lib/hooks/use-today";
 import { problemText } from "@/lib/i18n";
 import { useFormat } from "@/lib/i18n/format";
-import { router } from "expo-router";
+import { openMatches } from "@/lib/navigation/destinations";
 import { taxChoiceLabel } from "@/lib/transactions/tax-wording";
-import { categoryName } from "@/lib/transactions/wording";
 
 const SIDES = ["business", "personal"] as const;
 
@@ -40,13 +38,9 @@ export function RulePanel({ books, rule, onClose }: { books: Books; rule: Sortin
   const removeRule = () => save([remove("rule", rule.id)], t("transactions.rules.removed", { merchant }));
   const showSorted = () => {
     onClose();
-    router.push({ pathname: "/matches", params: { rule: rule.id } });
+    openMatches({ rule: rule.id });
   };
 
-  const own = categoriesById(books.categories).get(rule.categoryId ?? "");
-  const categories = [...new Set([...pickableCategories(books.categories), ...(own ? [own] : [])])]
-    .map((category) => ({ value: category.id, label: categoryName(category) }))
-    .sort((a, b) => a.label.localeCompare(b.label));
   const footer = (
     <SideBySide>
       <Button kind="danger" label={t("transactions.rules.remove")} onPress={removeRule} />
@@ -67,9 +61,9 @@ export function RulePanel({ books, rule, onClose }: { books: Books; rule: Sortin
             control={control}
             name="categoryId"
             render={({ field, fieldState }) => (
-              <SelectField
+              <CategoryField
                 label={t("transactions.filters.category")}
-                choices={categories}
+                subject={null}
                 value={field.value}
                 error={fieldState.error && problemText(fieldState.error.message ?? "")}
                 onChange={(id) => {

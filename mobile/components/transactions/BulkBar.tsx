@@ -8,10 +8,10 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { confirm } from "@/components/ui/dialogs";
 import { showToast } from "@/components/ui/toasts";
-import { useFormat } from "@/lib/i18n/format";
 import { currentBooks } from "@/lib/store/books";
 import { SPACE } from "@/lib/theme/tokens";
 import type { Selection } from "@/lib/transactions/use-selection";
+import { counted } from "@/lib/transactions/wording";
 import { BulkAccountPanel, BulkCategorySheet, BulkMenu, type BulkPanel, BusinessUsePanel } from "./bulk-panels";
 import type { Steps } from "./use-steps";
 
@@ -26,11 +26,9 @@ interface Props {
 /** What can be done to the selected transactions. A row that a filter hides is not touched. */
 export function BulkBar({ runs, isComplete, ids, selection, saveStep }: Props) {
   const { t } = useTranslation();
-  const format = useFormat();
   const [panel, setPanel] = useState<BulkPanel | null>(null);
   const all = useMemo(() => ([] as Transaction[]).concat(...runs.map(({ rows }) => rows)), [runs]);
   const rows = useMemo(() => (ids.size ? all.filter(({ id }) => ids.has(id)) : []), [all, ids]);
-  const counted = (count: number) => ({ count, number: format.quantity(count) });
   const close = () => setPanel(null);
 
   async function apply(bulk: BulkEdit) {

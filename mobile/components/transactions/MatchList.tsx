@@ -38,7 +38,6 @@ function itemsOf(months: readonly MonthMatches[], count: number): Item[] {
   return items;
 }
 
-const keyOf = (item: Item) => (typeof item === "string" ? `month ${item}` : item.row.id);
 const typeOf = (item: Item) => typeof item;
 
 /** Transactions under month headings, newest first. */
@@ -68,7 +67,6 @@ export function MatchList({ books, matches, selection, header, empty, footnoteOf
     <RowList
       firstItems={firstItems}
       renderItem={renderItem}
-      keyExtractor={keyOf}
       getItemType={typeOf}
       ListHeaderComponent={header}
       ListEmptyComponent={matches.isComplete ? empty : <Waiting text={t("transactions.looking")} />}

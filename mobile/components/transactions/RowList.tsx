@@ -1,49 +1,37 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { type ReactNode, type Ref, useMemo, useState } from "react";
+import { memo, type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
 import { Section } from "@/components/ui/Section";
 import { themedStyles } from "@/lib/theme/styles";
 import { SPACE } from "@/lib/theme/tokens";
+import { RecyclingList, type RecyclingListProps } from "./RecyclingList";
 
 /** FlashList lays out every item that it is given, so it gets them a page at a time. */
 const PAGE = 100;
 
-type Passed<Item> = Pick<
-  FlashListProps<Item>,
-  | "ListFooterComponent"
-  | "renderItem"
-  | "keyExtractor"
-  | "getItemType"
-  | "refreshControl"
-  | "ListHeaderComponent"
-  | "ListEmptyComponent"
->;
-
-interface Props<Item> extends Passed<Item> {
+interface Props<Item> extends Omit<RecyclingListProps<Item>, "data"> {
   /** The first so many items. Keep its identity until they change. */
   firstItems: (count: number) => readonly Item[];
-  ref?: Ref<FlashListRef<Item>>;
+  /** While it is set, the list goes on showing what it showed. */
+  isHeld?: boolean;
 }
 
-const STAY_AT_OFFSET = { disabled: true };
-
-export function RowList<Item>({ firstItems, ...passed }: Props<Item>) {
+function PagedList<Item>({ firstItems, isHeld, ...passed }: Props<Item>) {
   const styles = useStyles();
   const [count, setCount] = useState(PAGE);
   const items = useMemo(() => firstItems(count), [firstItems, count]);
   return (
-    <FlashList
+    <RecyclingList
       {...passed}
       data={items}
       onEndReached={() => items.length >= count && setCount(count + PAGE)}
       onEndReachedThreshold={2}
-      maintainVisibleContentPosition={STAY_AT_OFFSET}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.contents}
     />
   );
 }
+
+export const RowList = memo(PagedList, (_before, { isHeld = false }) => isHeld) as typeof PagedList;
 
 /** A caption over a run of rows. */
 export function RowsHeading({ caption, aside }: { caption: string; aside?: ReactNode }) {

@@ -6,7 +6,7 @@ import { businessUseForm } from "@tracker/core/transactions/small-forms";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { CategorySheet } from "@/components/inbox/CategoryPanel";
+import { CategorySheet } from "@/components/categories/CategorySheet";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { CheckRow } from "@/components/ui/CheckRow";
@@ -15,7 +15,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Panel } from "@/components/ui/Panel";
 import { useFormat } from "@/lib/i18n/format";
 import { useBooks } from "@/lib/store/books";
-import { accountLabel } from "@/lib/transactions/wording";
+import { accountLabel, counted } from "@/lib/transactions/wording";
 
 export type BulkPanel = "menu" | "category" | "business-use" | "account";
 
@@ -78,6 +78,8 @@ export function BulkCategorySheet({ rows, onApply, onClose }: Props & { rows: re
   );
   return (
     <CategorySheet
+      title={t("transactions.bulk.categoryFor", counted(rows.length))}
+      subject={null}
       header={header}
       onPick={(categoryId) => onApply({ kind: "category", categoryId, withTax })}
       onClose={onClose}

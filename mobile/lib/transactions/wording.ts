@@ -29,6 +29,9 @@ export interface RowWords {
 export const joined = (...parts: readonly (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(" · ");
 
+/** For a plural sentence: `count` picks the form, and `number` is it with its thousands grouped. */
+export const counted = (count: number) => ({ count, number: currentFormat().quantity(count) });
+
 export const accountLabel = ({ name, mask }: Account): string => (mask ? `${name} ··${mask}` : name);
 
 /** "Personal", "Office" or "Telephone and utilities · 60%". */
@@ -40,7 +43,7 @@ export function sortingLabel(books: Pick<Books, "categories">, sorting: Omit<Sor
   return joined(categoryName(category), hasShare && currentFormat().percent(sorting.businessUsePct));
 }
 
-export function amountLabel(signed: number): string {
+function amountLabel(signed: number): string {
   return signed > 0 ? currentFormat().signedMoney(signed) : currentFormat().money(Math.abs(signed));
 }
 
