@@ -1,16 +1,16 @@
 import { Stack } from "expo-router";
 import { StyleSheet, View } from "react-native";
-import { useBankRefresh } from "@/lib/banks/use-bank-refresh";
 import { useIsWide } from "@/lib/hooks/use-is-wide";
+import { BackgroundWork } from "./BackgroundWork";
 import { pageLayout } from "./screen-layout";
 import { Sidebar } from "./Sidebar";
 
 /** Everything that a signed-in user with a business sees. */
 export function AppFrame() {
   const isWide = useIsWide();
-  useBankRefresh();
   return (
     <View style={styles.frame}>
+      <BackgroundWork />
       {isWide && <Sidebar />}
       <View style={styles.screens}>
         <Stack screenLayout={pageLayout} screenOptions={{ headerShown: false }} />
