@@ -6,13 +6,13 @@ import { startHousekeeping } from "./services/housekeeping";
 import { codeSender, type SendCode } from "./services/mail";
 import { readSettings, type Environment } from "./settings";
 
-export interface ServerOptions {
+interface ServerOptions {
   /** Takes the place of mail. */
   sendCode?: SendCode;
   now?: () => number | Date;
 }
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   /** Lets requests in flight finish, then closes the database. */
   close(): Promise<void>;

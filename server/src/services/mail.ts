@@ -3,7 +3,7 @@ import { createTransport } from "nodemailer";
 import { isLoopback, type Settings } from "../settings";
 import { CODE_MINUTES } from "./sign-in";
 
-export type MailLanguage = "en" | "fr";
+type MailLanguage = "en" | "fr";
 export type SendCode = (email: string, code: string, language: MailLanguage) => unknown;
 
 /** Under the app's own ten seconds, so that it can say what went wrong. */
