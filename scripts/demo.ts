@@ -4,7 +4,7 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:f
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { runCommand } from "../server/src/run-command";
-import { generateBooks, typedRecords } from "./support/generated-books";
+import { demoRecords } from "./support/demo-books";
 import { startLocalServer } from "./support/local-server";
 import { buildWebApp, WEB_DIR } from "./support/web-build";
 
@@ -26,9 +26,7 @@ runCommand("The demo did not start", async () => {
   const password = randomUUID();
   const server = await startLocalServer({ WEB_DIR: webAppSignedInWith(password), PORT: process.env.PORT ?? "0" });
   const { token } = await server.signUp(EMAIL, password);
-  const today = localDay(new Date());
-  const books = generateBooks({ seed: 7, count: 420 + 36 * Number(today.slice(5, 7)), today, years: 1, unsorted: 14 });
-  await server.upload(token, typedRecords(books));
+  await server.upload(token, demoRecords(localDay(new Date())));
   for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => void server.close());
   console.log(`The demo is at ${server.url}\nIts books are made up, and are thrown away when you stop it.`);
 });

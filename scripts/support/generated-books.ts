@@ -23,7 +23,7 @@ interface Options {
   today: Day;
   /** How many calendar years before this one the books begin. */
   years?: number;
-  /** How many of the newest transactions wait in the Inbox. */
+  /** How many wait in the Inbox. They are among the newest. */
   unsorted?: number;
 }
 
@@ -50,14 +50,29 @@ function sortedAs({ categoryId, businessUsePct = 100 }: Spending, amountCents: n
   return { ...sorted, taxChoice, gstHstCents: scaleCents(amountCents, ONTARIO_TAX_INSIDE) };
 }
 
+export const ROWS_IN_A_USUAL_YEAR = SPENDING.reduce((sum, { timesAYear }) => sum + timesAYear, 0);
+
+/** Each kind of spending at even steps from 0 to 1, so that a monthly bill comes once a month. Earliest first. */
+function spreadOverTime(count: number, random: () => number): { spending: Spending; position: number }[] {
+  const rowsUpTo = (weight: number) => Math.round((count * weight) / ROWS_IN_A_USUAL_YEAR);
+  let weightSoFar = 0;
+  const rows = SPENDING.flatMap((spending) => {
+    const length = rowsUpTo(weightSoFar + spending.timesAYear) - rowsUpTo(weightSoFar);
+    weightSoFar += spending.timesAYear;
+    const phase = random();
+    return Array.from({ length }, (_, step) => ({ spending, position: (step + phase) / length }));
+  });
+  return rows.sort((a, b) => a.position - b.position);
+}
+
 function generateTransactions({ seed, count, today, unsorted = 40 }: Options, start: Day): Transaction[] {
   const random = seededRandom(seed);
   const between = (low: number, high: number) => low + Math.floor(random() * (high - low + 1));
   const days = Array.from({ length: daysFrom(start, today) + 1 }, (_, offset) => plusDays(start, offset));
-  const weighted = SPENDING.flatMap((spending) => Array<Spending>(spending.timesAYear).fill(spending));
-  return Array.from({ length: count }, (_, index) => {
-    const spending = weighted[between(0, weighted.length - 1)] as Spending;
-    const date = days[Math.ceil(((index + 1) * days.length) / count) - 1] ?? today;
+  return spreadOverTime(count, random).map(({ spending, position }, index) => {
+    const date = days[Math.floor(position * days.length)] ?? today;
+    const fromEnd = count - 1 - index;
+    const isUnsorted = fromEnd < 2 * unsorted && fromEnd % 2 === 0;
     const amountCents = between(spending.dollars[0] * 100, spending.dollars[1] * 100);
     const store = spending.inStore ? ` #${between(100, 9999)} ${CITIES[between(0, CITIES.length - 1)]}` : "";
     return {
@@ -76,7 +91,7 @@ function generateTransactions({ seed, count, today, unsorted = 40 }: Options, st
       gstHstCents: 0,
       pstCents: 0,
       note: "",
-      ...(index < count - unsorted && sortedAs(spending, amountCents)),
+      ...(!isUnsorted && sortedAs(spending, amountCents)),
     };
   });
 }
