@@ -58,6 +58,11 @@ describe("the trip form", () => {
     });
   });
 
+  test("a new trip is measured the way the last one was", () => {
+    const books = booksWith({ useRecords: [car], trips: [aTrip({ startOdometer: 975, endOdometer: 1000 })] });
+    expect(tripAnswers(settingWith({ books }))).toMatchObject({ usesOdometer: true, startOdometer: "" });
+  });
+
   test("several days make one trip each", () => {
     const trips = submit({ onSeveralDays: true, days: ["2026-08-04", "2026-08-03", "2026-08-04"] }).data;
     expect(saveTrips(settingWith(), trips, ids()).map(({ record }) => [record.id, record.date])).toEqual([

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { Books } from "../books/books";
-import { autoCreate, type Change, edit } from "../books/change";
+import { autoCreate, type Change, edit, restore } from "../books/change";
 import { type Day, type DayRange, holdsDay } from "../calendar/day";
 import { taxYearRange } from "../calendar/fiscal-year";
 import type { DecimalMark } from "../money/typed-number";
@@ -52,9 +52,12 @@ export function daysForTrips(setting: TripSetting): DayRange {
   return { start, end: end < setting.today ? end : setting.today };
 }
 
+const hasReadings = (trip: Trip | undefined) =>
+  typeof trip?.startOdometer === "number" && typeof trip.endOdometer === "number";
+
 /** The form of a saved trip, or of a new one, which may start as `model` did. Odometer readings never repeat. */
 export function tripAnswers(setting: TripSetting, model?: Trip): TripAnswers {
-  const { saved, today, decimalMark } = setting;
+  const { books, vehicle, saved, today, decimalMark } = setting;
   const trip = saved ?? model;
   return {
     date: saved?.date ?? (holdsDay(daysForTrips(setting), today) ? today : ""),
@@ -62,7 +65,7 @@ export function tripAnswers(setting: TripSetting, model?: Trip): TripAnswers {
     days: [],
     destination: trip?.destination ?? "",
     purpose: trip?.purpose ?? "",
-    usesOdometer: typeof saved?.startOdometer === "number" && typeof saved.endOdometer === "number",
+    usesOdometer: !model && hasReadings(saved ?? logbookOf(books.trips, vehicle.id).trips[0]),
     km: measureText(trip && trip.km / (trip.roundTrip ? 2 : 1), decimalMark),
     roundTrip: trip?.roundTrip ?? false,
     startOdometer: measureText(saved?.startOdometer, decimalMark),
@@ -137,5 +140,6 @@ export function saveTrips(setting: TripSetting, trips: TypedTrips, newId: () => 
     kind: "vehicle",
     awaiting: "total",
   } as const;
-  return [autoCreate("useRecord", started), ...writes];
+  // If another device has just deleted the vehicle, it comes back, since a trip without one would be out of sight.
+  return [autoCreate("useRecord", started), restore("useRecord", vehicle.id), ...writes];
 }

@@ -14,6 +14,7 @@ import { shareCsv } from "@/lib/device/share-file";
 import { backToVehicle, openTrip, useVehicleInAddress } from "@/lib/home-vehicle/addresses";
 import { recordName } from "@/lib/home-vehicle/wording";
 import { useBooks, useBooksStatus } from "@/lib/store/books";
+import { useSyncStatus } from "@/lib/store/sync-status";
 import { SPACE } from "@/lib/theme/tokens";
 import { MonthRow, TripRow } from "./logbook-rows";
 import { LogbookSummary } from "./LogbookSummary";
@@ -34,9 +35,11 @@ function VehicleLogbook({ vehicle }: { vehicle: VehiclePlace }) {
   const { t } = useTranslation();
   const books = useBooks();
   const isComplete = useBooksStatus(({ complete }) => complete);
+  const isOnline = useSyncStatus(({ online }) => online);
   const logbook = logbookOf(books.trips, vehicle.id);
 
   async function exportTrips(): Promise<void> {
+    if (!isOnline) return showToast({ text: t("reports.export.offline") });
     const name = recordName(books, { ...vehicle, kind: "vehicle" });
     try {
       await shareCsv(`${t("homeVehicle.logbook.fileName")}-${vehicle.taxYear}-${name}.csv`, logbookCsv(logbook, name));

@@ -35,14 +35,22 @@ function measuresText(t: TFunction, { quantity }: Format, books: Books, record: 
   return t("homeVehicle.home.forHours", { measures, hours: quantity(record.hoursPerWeek), week: HOURS_IN_A_WEEK });
 }
 
-export function ShareHeadline({ editor: { preview, place, record, saved, isDirty } }: { editor: RecordEditor }) {
+export function ShareHeadline({
+  editor: { preview, place, record, saved, isDirty, answers },
+}: {
+  editor: RecordEditor;
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const isProvisional = isProvisionalYear(preview.business, place.taxYear, useToday());
   const percent = record ? percentOf(shareOf(record, preview.trips)) : 0;
   const isKnown = record ? !record.awaiting : !saved && !isDirty;
+  const isUntyped =
+    !answers.usesLogbook && (answers.businessQty === "" || (!answers.usesOdometer && answers.totalQty === ""));
   const detail = [
-    record ? measuresText(t, format, preview, record) : t(`homeVehicle.${place.kind}.prompt`),
+    record
+      ? measuresText(t, format, preview, record)
+      : t(isUntyped ? `homeVehicle.${place.kind}.prompt` : "homeVehicle.incomplete"),
     record && isDirty && t("homeVehicle.notSaved"),
     record && isProvisional && t("homeVehicle.provisional"),
   ];

@@ -3,6 +3,7 @@ import { taxYearRange } from "@tracker/core/calendar/fiscal-year";
 import type { CategoryTotal } from "@tracker/core/deductions/category-totals";
 import { isProvisionalYear } from "@tracker/core/deductions/year-end";
 import type { UseKind } from "@tracker/core/records/use-record";
+import { usesQst } from "@tracker/core/sales-tax/registration";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
@@ -57,6 +58,8 @@ export function Footnote({ text }: { text: string }) {
 /** Why a row can differ from its receipts, and a share from its multiplication. */
 export function CostsFootnote({ books }: { books: Books }) {
   const { t } = useTranslation();
-  const tax = books.business.salesTaxRegistered ? `${t("homeVehicle.sheet.beforeTax")} ` : "";
+  const tax = books.business.salesTaxRegistered
+    ? `${t(`homeVehicle.sheet.${usesQst(books.business) ? "beforeQst" : "beforeTax"}`)} `
+    : "";
   return <Footnote text={tax + t("homeVehicle.sheet.rounding")} />;
 }

@@ -1,7 +1,7 @@
 import type { VehiclePlace } from "@tracker/core/business-use/trip-form";
 import { recordId } from "@tracker/core/records/fields";
 import { useRecordSchema } from "@tracker/core/records/use-record";
-import { type Href, router, useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useMemo } from "react";
 import { z } from "zod";
 
@@ -38,13 +38,9 @@ export const openLogbook = (vehicle: VehiclePlace) => router.push(logbookAddress
 export const openTrip = ({ id, taxYear: year }: VehiclePlace, from: Pick<Address, "trip" | "again"> = {}) =>
   router.push({ pathname: "/trip", params: { vehicle: id, year, ...from } });
 
-/** A screen that was opened by its address has nothing behind it, so the one that should be there takes its place. */
-function backTo(href: Href): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(href);
-}
+// Where a screen was opened by its address and the one before it is not there, `dismissTo` puts that in its place.
 
 export const backToVehicle = ({ taxYear: year }: VehiclePlace) =>
-  backTo({ pathname: "/home-vehicle", params: { kind: "vehicle", year } });
+  router.dismissTo({ pathname: "/home-vehicle", params: { kind: "vehicle", year } });
 
-export const backToLogbook = (vehicle: VehiclePlace) => backTo(logbookAddress(vehicle));
+export const backToLogbook = (vehicle: VehiclePlace) => router.dismissTo(logbookAddress(vehicle));
