@@ -3,7 +3,7 @@ import type { Day } from "../calendar/day";
 import { categoriesById } from "../categories/catalogue";
 import type { Draft } from "../records/record-types";
 import type { SortingRule } from "../records/sorting-rule";
-import { isTaxEntered, type Portion, portionsOf } from "../records/transaction";
+import { classificationOfParts, isTaxEntered, type Portion, portionsOf } from "../records/transaction";
 import { isRegisteredOn } from "../sales-tax/registration";
 import { withTaxChoice } from "../sales-tax/suggestion";
 
@@ -36,9 +36,7 @@ export function editPortions<R extends Row>(row: R, isOpen: (part: Portion) => b
   if (!row.parts?.length) return change(row);
   if (!row.parts.some(isOpen)) return row;
   const parts = row.parts.map((part) => (isOpen(part) ? change(part) : part));
-  const hasBusiness = parts.some(({ classification }) => classification === "business");
-  const classification = parts.some(isUnsorted) ? "unsorted" : hasBusiness ? "business" : "personal";
-  return { ...row, parts, classification };
+  return { ...row, parts, classification: classificationOfParts(parts) };
 }
 
 /** Tax that is already entered stays, and so does a share that was lowered. Typed figures fit one amount only. */

@@ -49,6 +49,7 @@ export function SortingScreen({ title, kind, books, rows, count, notices, empty,
   const { ids, toggle } = selection;
 
   const list = useRef<ListHandle>(null);
+  const keepList = useCallback((handle: ListHandle | null) => void (list.current = handle), []);
   const [place, setPlace] = useState(0);
   const at = Math.max(0, Math.min(place, rows.length - 1));
   const current = rows[at];
@@ -119,7 +120,7 @@ export function SortingScreen({ title, kind, books, rows, count, notices, empty,
       }
     >
       <RowList
-        listRef={list}
+        listRef={keepList}
         isHeld={picking !== null}
         firstItems={firstItems}
         renderItem={renderItem}

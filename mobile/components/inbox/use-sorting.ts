@@ -1,6 +1,7 @@
 import type { Books } from "@tracker/core/books/books";
 import { edit } from "@tracker/core/books/change";
 import type { Transaction } from "@tracker/core/records/transaction";
+import type { Effect } from "@tracker/core/sync/step";
 import { isDeleted } from "@tracker/core/sync/version";
 import { pickFor, type TaxTick } from "@tracker/core/transactions/inbox-pick";
 import { isRepeatable } from "@tracker/core/transactions/rules";
@@ -31,8 +32,8 @@ function liveRow(id: string): Transaction | null {
 }
 
 /** The swipe and the pick as one step, which one Undo reverses. */
-function joinedSteps(swipe: Receipt, pick: Receipt): Receipt {
-  return { effects: pick.effects.map(({ after }) => ({ before: swipe.effects[0]?.before, after })) };
+function joinedSteps({ before }: Effect, pick: Receipt): Receipt {
+  return { effects: pick.effects.map(({ after }) => ({ before, after })) };
 }
 
 /** What a swipe, its button and its key do. */
@@ -76,15 +77,15 @@ export function useSorting({ saveStep, announce, dismiss }: Steps) {
     if (!now) return showToast({ text: i18n.t("inbox.deletedMeanwhile", { title }) });
 
     // Another device may have edited it while the sheet was open. Its edit then stays, also through an Undo.
-    const isAsSwiped = now.writeId === swipe.effects[0]?.after.data?.writeId;
-    const { row, sorting, tax } = pickFor(books, isAsSwiped ? picking.row : now, categoryId, tick);
+    const untouched = swipe.effects.find(({ after }) => after.data?.writeId === now.writeId);
+    const { row, sorting, tax } = pickFor(books, untouched ? picking.row : now, categoryId, tick);
     const changes = [edit("transaction", row)];
     const isPicked = categoryId !== null || tax !== null;
     const pick = isPicked ? await save(changes) : swipe;
     if (!pick?.effects.length) return;
 
     const choice = joined(sortingLabel(books, sorting), tax && taxLabel(books.business, tax, row.date));
-    announce(isAsSwiped ? joinedSteps(swipe, pick) : pick, {
+    announce(untouched ? joinedSteps(untouched, pick) : pick, {
       text: i18n.t("inbox.marked.business", { title, choice }),
       offer: categoryId && isRepeatable(row) ? { row, sorting } : undefined,
       before: picking.before,

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactElement, Ref } from "react";
+import type { ReactElement } from "react";
 
 type Shared =
   "contentContainerStyle" | "keyboardShouldPersistTaps" | "onEndReachedThreshold" | "refreshControl" | "getItemType";
@@ -17,18 +17,13 @@ export interface RecyclingListProps<Item> extends Pick<FlashListProps<Item>, Sha
   ListHeaderComponent: ReactElement;
   ListFooterComponent?: ReactElement | null;
   ListEmptyComponent: ReactElement;
-  listRef?: Ref<ListHandle>;
+  listRef?: (list: ListHandle | null) => void;
 }
 
 const STAY_AT_OFFSET = { disabled: true };
 
 export function RecyclingList<Item>({ listRef, ...props }: RecyclingListProps<Item>) {
   return (
-    <FlashList
-      {...props}
-      ref={listRef as never}
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={STAY_AT_OFFSET}
-    />
+    <FlashList {...props} ref={listRef} keyboardDismissMode="on-drag" maintainVisibleContentPosition={STAY_AT_OFFSET} />
   );
 }

@@ -8,7 +8,7 @@ export function RecyclingList<Item>({ listRef, keyExtractor, getItemType, ...pro
   return (
     <FlatList
       {...props}
-      ref={listRef as never}
+      ref={listRef}
       keyExtractor={keyExtractor ?? byPlace}
       initialNumToRender={10}
       windowSize={2}

@@ -8,7 +8,7 @@ import { save, undoStep } from "@/components/ui/save";
 import { showToast } from "@/components/ui/toasts";
 import { currentDay } from "@/lib/hooks/use-today";
 import { i18n } from "@/lib/i18n";
-import { currentBooks, type Receipt } from "@/lib/store/books";
+import { currentBooks, type Receipt, useBooksStatus } from "@/lib/store/books";
 
 const STEPS_KEPT = 100;
 
@@ -47,7 +47,7 @@ export function useSteps() {
   const announce = useCallback(
     (receipt: Receipt, { text, offer, before, changes }: Outcome) => {
       setReceipts((kept) => [...kept.slice(1 - STEPS_KEPT), receipt]);
-      const filed = filedPeriodEffects(before, changes, currentDay());
+      const filed = useBooksStatus.getState().complete ? filedPeriodEffects(before, changes, currentDay()) : [];
       setAftermath(offer || filed.length ? { filed, offer } : null);
       showToast({ text, action: { label: i18n.t("common.undo"), onPress: () => takeBack(receipt) } });
     },
