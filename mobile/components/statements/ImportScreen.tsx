@@ -5,7 +5,8 @@ import { Button } from "@/components/ui/Button";
 import { NothingHere, Waiting } from "@/components/ui/NothingHere";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
-import { type FileRefusal, loadReader, pickStatement, type StatementFile } from "@/lib/banks/statement-file";
+import { loadReader } from "@/lib/banks/load-reader";
+import { type FileRefusal, pickStatement, type StatementFile } from "@/lib/banks/statement-file";
 import { useBooksStatus } from "@/lib/store/books";
 import { ImportPreview } from "./ImportPreview";
 

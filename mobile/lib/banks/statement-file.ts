@@ -7,6 +7,7 @@ import {
 } from "@tracker/core/statements/statement";
 import { pickFile } from "../device/pick-file";
 import { currentDay } from "../hooks/use-today";
+import { loadReader } from "./load-reader";
 
 export interface StatementFile {
   name: string;
@@ -19,9 +20,6 @@ export interface FileRefusal {
   problem: FileProblem | "not_opened";
   line?: number;
 }
-
-/** The character decoders are large, so they stay out of the web's first load. */
-export const loadReader = () => import("@tracker/core/statements/read-statement");
 
 /** Reading holds the thread, so what was just put on screen is drawn first. */
 const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));

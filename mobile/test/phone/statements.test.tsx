@@ -8,6 +8,10 @@ import { currentBooks } from "@/lib/store/books";
 import { openBooks, press } from "./support/app";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+// Jest cannot run the `import()` that is left for Metro.
+jest.mock("@/lib/banks/load-reader", () => ({
+  loadReader: async () => require("@tracker/core/statements/read-statement"),
+}));
 
 const STATEMENT = readFileSync(join(__dirname, "../../../core/test/statements/fixtures/desjardins-chequing.csv"));
 
