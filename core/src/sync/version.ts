@@ -41,7 +41,7 @@ function lifeBeats(challenger: Version, holder: Version): boolean {
 
 /** The same on the device and the server. Returns `holder` itself when the challenger adds nothing. */
 export function mergeVersions(holder: Version | undefined, challenger: Version): Version {
-  if (!holder) return challenger;
+  if (!holder || holder === challenger) return challenger;
   const life = lifeBeats(challenger, holder) ? challenger : holder;
   const contents = contentsBeat(challenger.data, holder.data) ? challenger : holder;
   return life === contents ? life : { ...life, data: contents.data };

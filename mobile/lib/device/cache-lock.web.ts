@@ -3,7 +3,7 @@ import type * as phone from "./cache-lock";
 const NAME = "books-cache";
 const ASK_EVERY_MS = 250;
 /** A tab that the browser has put to sleep never answers. */
-const TAKE_AFTER_MS = 8_000;
+const TAKE_AFTER_SILENCE_MS = 2_500;
 const QUIET_MS = 200;
 const SIGNS_OF_USE = ["focus", "pointerdown", "keydown", "visibilitychange"];
 
@@ -17,6 +17,7 @@ export const lockCache: typeof phone.lockCache = (holder) => {
   let letGo: (() => void) | undefined;
   let asking: ReturnType<typeof setInterval> | undefined;
   let quiet: ReturnType<typeof setTimeout> | undefined;
+  let lastAnswerAt = 0;
   let isHandingOver = false;
   let isReleased = false;
 
@@ -48,17 +49,17 @@ export const lockCache: typeof phone.lockCache = (holder) => {
 
   function claim() {
     if ((letGo && !isHandingOver) || asking || isReleased) return;
-    const since = performance.now();
+    lastAnswerAt = performance.now();
     channel.postMessage("wanted");
     asking = setInterval(() => {
-      if (performance.now() - since < TAKE_AFTER_MS || letGo) return channel.postMessage("wanted");
+      if (performance.now() - lastAnswerAt < TAKE_AFTER_SILENCE_MS || letGo) return channel.postMessage("wanted");
       stopAsking();
       request(true);
     }, ASK_EVERY_MS);
   }
 
   async function giveWay() {
-    if (isHandingOver) return;
+    if (isHandingOver) return channel.postMessage("finishing");
     // A tab that is only waiting goes to the back of the line, behind the one that asks.
     if (!letGo) return asking ? undefined : request();
     isHandingOver = true;
@@ -75,7 +76,11 @@ export const lockCache: typeof phone.lockCache = (holder) => {
     quiet = setTimeout(() => letGo || document.hidden || holder.onWrittenElsewhere(), QUIET_MS);
   }
 
-  channel.onmessage = ({ data }) => (data === "written" ? followWrites() : void giveWay());
+  channel.onmessage = ({ data }) => {
+    if (data === "wanted") void giveWay();
+    else if (data === "written") followWrites();
+    else lastAnswerAt = performance.now();
+  };
 
   const listening = new AbortController();
   const onUse = () => document.hidden || claim();

@@ -11,7 +11,12 @@ import { SyncSchedule } from "../sync/schedule";
 import type { Vault } from "../sync/vault";
 import { patch, showEngine, syncStatusStore, useShown } from "./state";
 
-const host: Host = { now: () => Date.now(), randomMark: () => randomUUID().slice(-12), breathe };
+const host: Host = {
+  now: () => Date.now(),
+  randomMark: () => randomUUID().slice(-12),
+  // Out of sight there is nothing to draw, and timers are slowed or stopped.
+  breathe: async () => (isInForeground() ? breathe() : undefined),
+};
 
 /** Books as another tab has left them on disk. They write and send nothing. */
 export async function readBooks(userId: string, vault: Vault): Promise<BooksEngine> {

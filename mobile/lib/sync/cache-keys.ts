@@ -20,6 +20,10 @@ const prefixFor = (userId: string) => `${ROOT}${CACHE_FORMAT}/${encodeURICompone
 
 export const belongsTo = (userId: string, key: string): boolean => key.startsWith(prefixFor(userId));
 
+/** In any format. */
+export const isAnotherUsers = (userId: string, key: string): boolean =>
+  key.split("/")[2] !== encodeURIComponent(userId);
+
 export const manifestKey = (userId: string): string => `${prefixFor(userId)}manifest`;
 
 export function partKeys(userId: string, { area, serial, name, parts }: ListAddress): string[] {

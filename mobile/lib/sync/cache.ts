@@ -1,6 +1,7 @@
 import {
   addressOf,
   belongsTo,
+  isAnotherUsers,
   isCacheKey,
   isOfNewerFormat,
   type ListAddress,
@@ -80,7 +81,7 @@ export class Cache {
   async open(): Promise<{ manifest: Manifest; journal: ListAddress[]; lastStep: number }> {
     const keys = (await this.vault.keys()).filter(isCacheKey);
     if (keys.some(isOfNewerFormat)) throw new NewerFormatError();
-    await this.remove(keys.filter((key) => !belongsTo(this.userId, key)));
+    await this.remove(keys.filter((key) => isAnotherUsers(this.userId, key)));
 
     const ownKeys = keys.filter((key) => belongsTo(this.userId, key));
     const lists = wholeLists(ownKeys);

@@ -49,7 +49,8 @@ export class BooksEngine {
   private readonly requests = new Turns();
   private nextSync: Promise<void> | undefined;
 
-  constructor({ userId, vault, remote, host, onChange = () => undefined }: EngineSetup) {
+  constructor({ userId, vault, remote, host, onChange: tell }: EngineSetup) {
+    const onChange = () => void (this.recorder.isHalfLaid || tell?.());
     this.host = host;
     this.cache = new Cache(vault, userId, host);
     this.replica = new Replica(this.cache);

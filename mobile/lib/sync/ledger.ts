@@ -68,17 +68,26 @@ export class Ledger {
     });
   }
 
-  lay(step: Step): void {
-    this.restack([...this.unsafe, step], step);
+  /** Starts an empty step on top of the others. */
+  newStep(): Step {
+    const step: Step = new ByRecord();
+    this.unsafe.push(step);
+    return step;
   }
 
+  lay(step: Step, effects: readonly Effect[]): void {
+    for (const effect of effects) this.showing(effect.after, () => step.set(effect.after, effect));
+  }
+
+  /** Takes back a step that was not written. */
   lift(step: Step): void {
-    this.restack(this.without(step), step);
+    for (const { after } of step.values()) this.showing(after, () => step.delete(after));
+    this.settle(step);
   }
 
   /** Drops a step whose versions have all been merged, which changes nothing that is shown. */
   settle(step: Step): void {
-    this.unsafe = this.without(step);
+    this.unsafe = this.unsafe.filter((other) => other !== step);
   }
 
   markChanged(shard: string): void {
@@ -90,17 +99,6 @@ export class Ledger {
     const changed = new Map([...this.changedShards].map((name) => [name, [...(this.shards.get(name) ?? [])]]));
     this.changedShards.clear();
     return changed;
-  }
-
-  private without(step: Step): Step[] {
-    return this.unsafe.filter((other) => other !== step);
-  }
-
-  private restack(steps: Step[], moved: Step): void {
-    const effects = moved.values();
-    const before = effects.map(({ after }) => this.shown(after));
-    this.unsafe = steps;
-    effects.forEach(({ after }, index) => this.show(before[index], this.shown(after)));
   }
 
   private showing(address: RecordAddress, change: () => unknown): void {

@@ -41,6 +41,9 @@ const toWrite = ({ before, after }: Effect): Version =>
 
 /** Turns changes into one step that shows at once, reaches the disk whole or not at all, and can be undone. */
 export class Recorder {
+  /** Only part of a long step is in memory, which is no state to put on screen. */
+  isHalfLaid = false;
+
   private readonly preparing = new Turns();
 
   constructor(
@@ -81,27 +84,34 @@ export class Recorder {
   }
 
   private prepareAtOnce<Item>(plan: Plan<Item>, report: (share: number) => void) {
-    const step: Step = new ByRecord();
-    this.workOut(plan, plan.items, step, this.occasion());
-    this.replica.ledger.lay(step);
-    const saving = this.save(step, report);
-    this.events.onChange();
-    return { saving };
+    const { ledger } = this.replica;
+    const draft: Step = new ByRecord();
+    this.workOut(plan, plan.items, draft, this.occasion());
+    const step = ledger.newStep();
+    ledger.lay(step, draft.values());
+    return this.showAndSave(step, report);
   }
 
   private async prepareInSlices<Item>(plan: Plan<Item>, report: (share: number) => void) {
     await this.events.whenLoaded();
     const { ledger } = this.replica;
-    const step: Step = new ByRecord();
+    const draft: Step = new ByRecord();
     const occasion = this.occasion();
     await this.inSlices(plan.items, (slice, share) => {
-      this.workOut(plan, slice, step, occasion);
+      this.workOut(plan, slice, draft, occasion);
       report(share / 2);
     });
-    ledger.lay(step);
-    do await this.host.breathe();
-    while (ledger.view.rebuildOneMonth());
-    const saving = this.save(step, (share) => report((1 + share) / 2));
+    const step = ledger.newStep();
+    this.isHalfLaid = true;
+    await this.inSlices(draft.values(), (slice) => ledger.lay(step, slice));
+    while (ledger.view.rebuildOneMonth()) await this.host.breathe();
+    this.isHalfLaid = false;
+    return this.showAndSave(step, (share) => report((1 + share) / 2));
+  }
+
+  /** The promise is wrapped so that the next step need not wait for the disk. */
+  private showAndSave(step: Step, onProgress: (share: number) => void) {
+    const saving = this.save(step, onProgress);
     this.events.onChange();
     return { saving };
   }

@@ -99,18 +99,19 @@ export class Replica {
   }
 
   private async loadStep(step: ListAddress, { folded, queueHead }: Manifest): Promise<void> {
-    const parts: Version[][] = [];
-    const isWhole = await this.cache.read<Version>(step, (part) => parts.push(part));
+    const sent = step.serial === queueHead.step ? queueHead.sent : 0;
+    const writes: Version[] = [];
+    const isWhole = await this.cache.read<Version>(step, (part) => {
+      for (const write of part) {
+        if (writes.push(write) <= sent) continue;
+        const held = this.ledger.saved(write);
+        // A tie goes to whichever was stored later. A folded step adds something only if its shard was damaged.
+        if (held && step.serial > folded) this.ledger.put(write, mergeVersions(write, held));
+        else this.ledger.merge(write);
+      }
+    });
     if (!isWhole) this.startAfresh();
-    const writes = parts.flat();
-    const sent = isWhole && step.serial === queueHead.step ? queueHead.sent : 0;
-    for (const write of writes.slice(sent)) {
-      const held = this.ledger.saved(write);
-      // A tie goes to whichever was stored later. A folded step adds something only if its shard was damaged.
-      if (held && step.serial > folded) this.ledger.put(write, mergeVersions(write, held));
-      else this.ledger.merge(write);
-    }
-    this.outbox.add(step.serial, writes, sent);
+    this.outbox.add(step.serial, writes, isWhole ? sent : 0);
   }
 
   /** After damage, each side may hold what the other has lost. */

@@ -6,6 +6,7 @@ import type { Marks } from "./cache";
 import type { Host, Remote, Reply } from "./ports";
 import type { Replica } from "./replica";
 
+const SLOW_BATCH_SIZE = 25;
 const ERASURE_INTERVAL_MS = 60 * 60 * 1000;
 
 /** A smaller difference is the time that a reply took, and storing it would make every poll write to the disk. */
@@ -89,9 +90,9 @@ export class Synchronizer {
       });
       outbox.dropFirst(writes.length);
       this.note(reply);
+      this.batchSize = Math.min(this.batchSize * 2, MAX_BATCH_OPERATIONS);
       this.onChange();
     }
-    this.batchSize = MAX_BATCH_OPERATIONS;
   }
 
   /** Resolves with nothing when the batch was refused as a whole and is to be tried in halves. */
@@ -101,8 +102,9 @@ export class Synchronizer {
     } catch (fault) {
       if (!(fault instanceof ApiError)) throw fault;
       // A slow connection may carry a smaller batch in time.
-      if (fault.isFinal || fault.code === "unreachable") this.batchSize = Math.ceil(writes.length / 2);
+      if (fault.code === "unreachable") this.batchSize = Math.max(Math.ceil(this.batchSize / 2), SLOW_BATCH_SIZE);
       if (!fault.isFinal) throw fault;
+      this.batchSize = Math.ceil(writes.length / 2);
       const error = { code: fault.code, message: fault.message };
       return writes.length > 1 ? undefined : { body: { results: [{ error }] } };
     }

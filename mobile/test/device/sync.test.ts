@@ -1,5 +1,5 @@
 import { autoCreate, autoEdit, edit, remove, restore } from "@tracker/core/books/change";
-import { ApiError } from "@/lib/api/api-error";
+import { ApiError, unreachable } from "@/lib/api/api-error";
 import { aTransaction } from "../../../core/test/support/records";
 import { nodeCipher } from "./support/node-cipher";
 import { DAY, SyncServer } from "./support/sync-server";
@@ -90,6 +90,17 @@ test("a deleted row is erased from the device after 30 days of the server's time
   expect((await phone.commit(autoCreate("transaction", aTransaction({ id: "a" })))).effects).toEqual([]);
 });
 
+test("contents that the server has erased are sent again when another device restores an older copy", async () => {
+  await phone.commit(put({ id: "a", description: "Newer" }), remove("transaction", "a"));
+  await phone.engine.sync();
+  await laptop.commit(remove("transaction", "a"), restore("transaction", "a"));
+  server.now += 31 * DAY;
+  await laptop.engine.sync();
+  await phone.engine.sync();
+  await laptop.engine.sync();
+  expect([phone, laptop].map((device) => device.transaction("a").description)).toEqual(["Newer", "Newer"]);
+});
+
 test("thousands of changes go in batches, and a second device downloads them in pages", async () => {
   const push = jest.spyOn(phone.remote, "push");
   await phone.engine.commit(Array.from({ length: 2_300 }, () => put({})));
@@ -105,6 +116,18 @@ test("a batch that is refused as too large is sent in halves", async () => {
   await phone.engine.commit(Array.from({ length: 9 }, () => put({})));
   await syncAll();
   expect([laptop.transactions.length, phone.state.refused]).toEqual([10, []]);
+});
+
+test("batches shrink while the server is out of reach, and grow back", async () => {
+  const push = jest.spyOn(phone.remote, "push");
+  await phone.engine.commit(Array.from({ length: 1_275 }, () => put({})));
+  for (let outage = 0; outage < 12; outage++) {
+    push.mockRejectedValueOnce(unreachable());
+    await expect(phone.engine.sync()).rejects.toThrow();
+  }
+  push.mockClear();
+  await phone.engine.sync();
+  expect(push.mock.calls.map(([operations]) => operations.length)).toEqual([25, 50, 100, 200, 400, 500]);
 });
 
 describe("a write that the server refuses", () => {
