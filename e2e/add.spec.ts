@@ -7,6 +7,7 @@ import {
   expect,
   expectAccessible,
   field,
+  goTo,
   test,
   text,
   TODAY,
@@ -29,6 +30,10 @@ test("an expense of $113 in Office takes its $13 of HST in one tap", async ({ pa
   await expect
     .poll(() => storedRecords(server, token))
     .toMatchObject([{ date: TODAY, amountCents: 11300, gstHstCents: 1300, categoryId: "office" }]);
+  await goTo(page, "Transactions");
+  await expect(button(page, /^Printer paper, \$113\.00/)).toBeVisible();
+  await goTo(page, "Taxes");
+  await expect(working(page, /^Input tax credits.*\$13\.00$/)).toBeVisible();
 });
 
 test("a meal of $80 with the tax left blank deducts $40", async ({ page, openBooks, server }) => {

@@ -1,4 +1,4 @@
-import { aTransaction, button, expect, expectAccessible, field, test, text } from "./support";
+import { aTransaction, button, expect, expectAccessible, field, goTo, test, text, TODAY } from "./support";
 import { storedRecords } from "./support/entry";
 
 const paper = aTransaction({ gstHstCents: 1300 });
@@ -20,6 +20,20 @@ test("deleting asks first, and can be undone", async ({ page, openBooks, server 
   await expect.poll(() => storedRecords(server, token)).toEqual([]);
   await button(page, "Undo").click();
   await expect.poll(() => storedRecords(server, token)).toMatchObject([{ id: paper.id, gstHstCents: 1300 }]);
+});
+
+test("a deleted transaction leaves the list and the report", async ({ page, openBooks }) => {
+  const rows = [{ ...paper, date: TODAY }, aTransaction({ description: "Pens", amountCents: 700, date: TODAY })];
+  await openBooks({ transactions: rows });
+  await goTo(page, "Reports");
+  await expect(text(page, "$107.00").first()).toBeVisible();
+  await goTo(page, "Transactions");
+  await button(page, /^Paper, /).click();
+  await deletePaper(page);
+  await expect(button(page, /^(Paper|Pens), /)).toHaveText([/Pens/]);
+  await goTo(page, "Reports");
+  await expect(text(page, "$7.00").first()).toBeVisible();
+  await expect(text(page, "$107.00")).toHaveCount(0);
 });
 
 test("Recently deleted restores on another device", async ({ page, openBooks, anotherDevice, server }) => {

@@ -7,6 +7,7 @@ import {
   expect,
   expectAccessible,
   field,
+  goTo,
   booksWith,
   TODAY,
   test,
@@ -66,6 +67,35 @@ test("leaving with unsaved changes asks first", async ({ page, openBooks }) => {
   await button(page, "Back").click();
   await button(page, "Discard").click();
   await expect(field(page, "Note")).toHaveCount(0);
+});
+
+test("the browser's Back asks too, and a double tap on Save goes back only once", async ({ page, openBooks }) => {
+  await openBooks({ transactions: [paper] });
+  await goTo(page, "Transactions");
+  await button(page, /^Paper, /).click();
+  await fillIn(page, { Description: "Toner" });
+  await page.evaluate("history.back()");
+  await button(page, "Keep editing").click();
+  await expect(field(page, "Description")).toHaveValue("Toner");
+  await button(page, "Save").evaluate((save: HTMLElement) => [save.click(), save.click()]);
+  await expect(button(page, /^Toner, /)).toBeVisible();
+  await expect(page.getByRole("heading", { level: 1 })).toHaveText("Transactions");
+});
+
+test.describe("on a wide screen", () => {
+  test.use({ viewport: { width: 1280, height: 800 } });
+
+  test("the sidebar does not lose what was typed", async ({ page, openBooks }) => {
+    await openBooks({ transactions: [paper] });
+    await goTo(page, "Transactions");
+    await button(page, /^Paper, /).click();
+    await fillIn(page, { Note: "Half a thought" });
+    for (const place of ["Reports", "Settings"]) {
+      await goTo(page, place);
+      await button(page, "Keep editing").click();
+      await expect(field(page, "Note")).toHaveValue("Half a thought");
+    }
+  });
 });
 
 test.describe("while the form is open, another device", () => {

@@ -25,7 +25,7 @@ test("a repeat fills past months, takes a new amount, and keeps them when stoppe
   await expect(field(page, "GST/HST")).toHaveValue("260.00");
   await expectAccessible(page);
   await button(page, "Save").click();
-  await button(page, /^Studio rent, \$2,260\.00/).click();
+  await button(page, /^Studio rent, .*\$2,260\.00/).click();
   await button(page, "Stop repeating").click();
   await expect(text(page, "Stopped on Jan 6, 2027")).toBeVisible();
   await expect

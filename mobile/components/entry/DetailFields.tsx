@@ -13,22 +13,23 @@ import { AmountField } from "./dollar-fields";
 import { DirectionChoice } from "./choices";
 import { Completions } from "./Completions";
 
-const FITS_HALF_A_ROW = 16;
+const HALF_A_ROW = 155;
+const LETTERS_IN_HALF_A_ROW = 16;
 
 /** What was paid or received, when, and through which account. */
 export function DetailFields({ editor, isNew }: { editor: Editor; isNew: boolean }) {
   const { t } = useTranslation();
   const { form } = editor;
-  const [isLong] = useState(() => form.getValues("description").length > FITS_HALF_A_ROW);
+  const [isLong] = useState(() => form.getValues("description").length > LETTERS_IN_HALF_A_ROW);
   const [isCompleting, setCompleting] = useState(false);
   return (
     <>
       <DirectionChoice editor={editor} at={null} />
-      <SideBySide>
+      <SideBySide narrowest={HALF_A_ROW}>
         <AmountField editor={editor} at={null} autoFocus={isNew} onSubmitEditing={() => form.setFocus("description")} />
         <EntryDate editor={editor} />
       </SideBySide>
-      <SideBySide narrowest={isLong ? 280 : undefined}>
+      <SideBySide narrowest={isLong ? 2 * HALF_A_ROW : HALF_A_ROW}>
         <FormText
           control={form.control}
           name="description"

@@ -10,7 +10,7 @@ import { useTranslation } from "react-i18next";
 import { useArrivals } from "@/lib/entry/use-arrivals";
 import { useEditor, useEntryContext, useIsTrueOfValues } from "@/lib/entry/use-editor";
 import { useFormat } from "@/lib/i18n/format";
-import { useBooksStatus, useVersion } from "@/lib/store/books";
+import { useBooksStatus, useVersion, versionOf } from "@/lib/store/books";
 import { filedEffectTexts } from "../taxes/difference-words";
 import { Button } from "../ui/Button";
 import { confirm } from "../ui/dialogs";
@@ -60,14 +60,19 @@ function EditEntryForm({ opened }: { opened: Transaction }) {
     hasChanges(values, valuesOf(saved, format.decimalMark), format.decimalMark);
   const leave = useLeaveGuard(useIsTrueOfValues(editor, isChanged));
 
-  const saveEntry = editor.form.handleSubmit(async (entry) => {
+  const submit = editor.form.handleSubmit(async (entry) => {
     const values = editor.form.getValues();
     // Writing the same contents again could only beat a change that is still on its way from another device.
     if (!isChanged(values) && !arrivals.wasDeleted) return leave();
-    if (!(await mayOverwrite(arrivals, context))) return;
-    const changes = entryChanges(entry, { id, saved, repeatsMonthly: values.repeatsMonthly }, context);
+    const latest = versionOf("transaction", id)?.data ?? saved;
+    const changes = entryChanges(entry, { id, saved: latest, repeatsMonthly: values.repeatsMonthly }, context);
     if (await arrivals.write(() => save(changes, t("entry.saved", { description: entry.description })))) leave();
   });
+
+  // The fields are read after the question, since more may arrive while it is open.
+  async function saveEntry() {
+    if (await mayOverwrite(arrivals, context)) await submit();
+  }
 
   async function deleteEntry() {
     const { description, amountCents } = saved;
@@ -86,7 +91,7 @@ function EditEntryForm({ opened }: { opened: Transaction }) {
   const actions = (
     <>
       <HeaderAction label={t("entry.duplicate")} icon="copy-outline" onPress={duplicate} />
-      {!arrivals.wasDeleted && <HeaderAction label={t("common.delete")} icon="trash-outline" onPress={deleteEntry} />}
+      {!arrivals.wasDeleted && <HeaderAction label={t("common.delete")} icon="trash-outline" onPress={() => void deleteEntry()} />}
     </>
   );
   return (

@@ -3,7 +3,7 @@ import { startSplit } from "@tracker/core/entry/splits";
 import type { Transaction } from "@tracker/core/records/transaction";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import type { Editor } from "@/lib/entry/use-editor";
+import { type Editor, useValues } from "@/lib/entry/use-editor";
 import { Button } from "../ui/Button";
 import { FormText } from "../ui/form-fields";
 import { TwoColumns } from "../ui/SideBySide";
@@ -33,13 +33,7 @@ export const EntryFields = memo(function EntryFields({ editor, id, saved }: Prop
           <DetailFields editor={editor} isNew={!saved} />
           {!saved && <LookAlikeWarning editor={editor} id={id} />}
           {isSplit ? <SplitParts editor={editor} /> : <SortingFields editor={editor} at={null} aside={splitButton} />}
-          <FormText
-            control={editor.form.control}
-            name="note"
-            label={t("entry.note")}
-            placeholder={t("common.optional")}
-            multiline
-          />
+          <NoteField editor={editor} />
         </>
       }
       right={
@@ -52,3 +46,22 @@ export const EntryFields = memo(function EntryFields({ editor, id, saved }: Prop
     />
   );
 });
+
+const LETTERS_IN_A_LINE = 32;
+const MOST_LINES = 6;
+
+/** One line high until the note needs more. */
+function NoteField({ editor }: { editor: Editor }) {
+  const { t } = useTranslation();
+  const lines = useValues(editor, ({ note }) => note.split("\n").length + Math.floor(note.length / LETTERS_IN_A_LINE));
+  return (
+    <FormText
+      control={editor.form.control}
+      name="note"
+      label={t("entry.note")}
+      placeholder={t("common.optional")}
+      multiline
+      numberOfLines={Math.min(lines, MOST_LINES)}
+    />
+  );
+}

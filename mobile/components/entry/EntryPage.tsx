@@ -1,4 +1,5 @@
 import type { Transaction } from "@tracker/core/records/transaction";
+import { useNavigation } from "expo-router";
 import { type ReactNode, useEffect, useRef } from "react";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -18,16 +19,18 @@ interface Props {
   saved?: Transaction;
   title: string;
   actions?: ReactNode;
-  onSave: () => void;
-  otherSave?: ReactNode;
+  onSave: () => Promise<void>;
+  onSaveAndAdd?: () => Promise<void>;
   /** Notices, above the fields. */
   children?: ReactNode;
 }
 
 /** The frame that adding and editing share. */
-export function EntryPage({ editor, id, saved, title, actions, onSave, otherSave, children }: Props) {
+export function EntryPage({ editor, id, saved, title, actions, onSave, onSaveAndAdd, children }: Props) {
   const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
+  const isSaving = useRef(false);
+  const navigation = useNavigation();
   const { form } = editor;
   const { submitCount } = useFormState({ control: form.control });
 
@@ -36,13 +39,27 @@ export function EntryPage({ editor, id, saved, title, actions, onSave, otherSave
     if (submitCount > 0 && form.getFieldState("date").invalid) scroller.current?.scrollTo({ y: 0 });
   }, [form, submitCount]);
 
+  // A second tap, during the save or as the screen slides away, would go back twice.
+  async function saveOnce(save: () => Promise<void>) {
+    if (isSaving.current || !navigation.isFocused()) return;
+    isSaving.current = true;
+    await save().finally(() => (isSaving.current = false));
+  }
+
   const footer = (
     <>
       <FiledWarning editor={editor} id={id} saved={saved} />
       {editor.partKeys.length > 0 && <SplitRemainder editor={editor} />}
       <View style={styles.buttons}>
-        {otherSave && <View style={styles.otherSave}>{otherSave}</View>}
-        <Button label={t("common.save")} onPress={onSave} style={styles.save} />
+        {onSaveAndAdd && (
+          <Button
+            kind="plain"
+            label={t("entry.saveAndAdd")}
+            onPress={() => saveOnce(onSaveAndAdd)}
+            style={styles.saveAndAdd}
+          />
+        )}
+        <Button label={t("common.save")} onPress={() => saveOnce(onSave)} style={styles.save} />
       </View>
     </>
   );
@@ -55,7 +72,7 @@ export function EntryPage({ editor, id, saved, title, actions, onSave, otherSave
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", gap: SPACE.sm },
-  otherSave: { flexShrink: 1 },
+  buttons: { flexDirection: "row", width: "100%", maxWidth: 500, gap: SPACE.sm },
+  saveAndAdd: { flexShrink: 1 },
   save: { flexGrow: 1 },
 });

@@ -7,7 +7,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useEditor, useEntryContext, useIsTrueOfValues } from "@/lib/entry/use-editor";
 import { newId, versionOf } from "@/lib/store/books";
-import { Button } from "../ui/Button";
 import { save } from "../ui/save";
 import { useLeaveGuard } from "../ui/use-leave-guard";
 import { EntryPage } from "./EntryPage";
@@ -51,7 +50,7 @@ function NewEntryForm({ id, initial, context, onAnother }: Props) {
       id={id}
       title={t("entry.addTitle")}
       onSave={saveThen(() => leave())}
-      otherSave={<Button kind="plain" label={t("entry.saveAndAdd")} onPress={saveThen(onAnother)} />}
+      onSaveAndAdd={saveThen(onAnother)}
     />
   );
 }

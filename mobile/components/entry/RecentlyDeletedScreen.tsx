@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { edit, restore } from "@tracker/core/books/change";
 import { daysLeftToRestore } from "@tracker/core/entry/restoring";
+import { signedCents } from "@tracker/core/records/transaction";
 import type { Version } from "@tracker/core/sync/version";
 import { titleOf } from "@tracker/core/transactions/search";
 import { useTranslation } from "react-i18next";
@@ -11,6 +12,7 @@ import { openTab } from "@/lib/navigation/destinations";
 import { useBooksStatus, useRecentlyDeleted } from "@/lib/store/books";
 import { themedStyles } from "@/lib/theme/styles";
 import { SPACE } from "@/lib/theme/tokens";
+import { amountLabel, joined } from "@/lib/transactions/wording";
 import { filedEffectTexts } from "../taxes/difference-words";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
@@ -18,7 +20,6 @@ import { ListRow } from "../ui/ListRow";
 import { NothingHere, Waiting } from "../ui/NothingHere";
 import { save } from "../ui/save";
 import { Screen } from "../ui/Screen";
-import { SignedAmount } from "./SignedAmount";
 
 export function RecentlyDeletedScreen() {
   const { t } = useTranslation();
@@ -68,19 +69,20 @@ function DeletedRow({ version, isFirst }: { version: Version<"transaction">; isF
     void save([restore("transaction", id)], [t("entry.deleted.restored", { description }), ...effects].join(". "));
   }
   const trailing = (
-    <>
-      <SignedAmount of={data} />
-      <Button
-        kind="link"
-        label={t("entry.deleted.restore")}
-        spokenLabel={t("entry.deleted.restoreNamed", { description })}
-        onPress={bringBack}
-      />
-    </>
+    <Button
+      kind="link"
+      label={t("entry.deleted.restore")}
+      spokenLabel={t("entry.deleted.restoreNamed", { description })}
+      onPress={bringBack}
+    />
   );
   return (
     <View style={[styles.row, isFirst && styles.first]}>
-      <ListRow title={description} detail={`${format.shortDay(data.date, today)} · ${daysLeft}`} trailing={trailing} />
+      <ListRow
+        title={description}
+        detail={joined(amountLabel(signedCents(data)), format.shortDay(data.date, today), daysLeft)}
+        trailing={trailing}
+      />
     </View>
   );
 }

@@ -2,11 +2,13 @@ import { changeRepeat, nextRepeatDay, repeatState, stopRepeat } from "@tracker/c
 import { refreshed } from "@tracker/core/entry/edits";
 import { type EntryContext, fieldsThatCount, valuesOf } from "@tracker/core/entry/values";
 import type { Repeat } from "@tracker/core/records/repeat";
+import { signedCents } from "@tracker/core/records/transaction";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useEditor, useEntryContext } from "@/lib/entry/use-editor";
 import { useFormat } from "@/lib/i18n/format";
 import { openNewTransaction } from "@/lib/navigation/destinations";
+import { amountLabel } from "@/lib/transactions/wording";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -17,7 +19,6 @@ import { save } from "../ui/save";
 import { Screen } from "../ui/Screen";
 import { Section } from "../ui/Section";
 import { AmountField } from "./dollar-fields";
-import { SignedAmount } from "./SignedAmount";
 import { TaxFields } from "./TaxFields";
 
 export function RepeatsScreen() {
@@ -32,6 +33,7 @@ export function RepeatsScreen() {
 
   function row(repeat: Repeat) {
     const { id, description, firstDate, stoppedOn } = repeat;
+    const amount = amountLabel(signedCents(repeat));
     const isRunning = running.includes(repeat);
     const ending = stoppedOn
       ? t("entry.repeat.stoppedOn", { day: format.day(stoppedOn) })
@@ -40,11 +42,15 @@ export function RepeatsScreen() {
     return (
       <ListRow
         key={id}
-        icon={isRunning ? "repeat" : "stop-outline"}
+        icon={isRunning ? "repeat" : "stop-circle-outline"}
         title={description}
         detail={detail}
-        spokenLabel={`${description}, ${format.money(repeat.amountCents)}, ${detail}`}
-        trailing={<SignedAmount of={repeat} />}
+        spokenLabel={`${description}, ${detail}, ${amount}`}
+        trailing={
+          <AppText variant="strong" tone={repeat.direction === "income" ? "positive" : "text"} figure>
+            {amount}
+          </AppText>
+        }
         onPress={isRunning ? () => setOpenId(id) : undefined}
       />
     );

@@ -25,8 +25,8 @@ export function TaxFields({ editor, at, hasBusinessUse }: PortionProps & { hasBu
   return (
     <>
       <SideBySide narrowest={96}>
-        <DollarField editor={editor} at={at} name="gstHst" label={t("entry.gstHst")} />
-        <DollarField editor={editor} at={at} name="pst" label={t(`entry.tax.${provincial}`)} />
+        <DollarField editor={editor} at={at} name="gstHst" label={t("entry.gstHst")} placeholder="$" />
+        <DollarField editor={editor} at={at} name="pst" label={t(`entry.tax.${provincial}`)} placeholder="$" />
         {hasBusinessUse && (
           <FormText
             control={editor.form.control}

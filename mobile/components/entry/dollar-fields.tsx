@@ -4,7 +4,10 @@ import { useFormat } from "@/lib/i18n/format";
 import { FormText } from "../ui/form-fields";
 import type { TextFieldProps } from "../ui/TextField";
 
-interface Props extends Pick<TextFieldProps, "label" | "placeholder" | "autoFocus" | "onSubmitEditing"> {
+interface Props extends Pick<
+  TextFieldProps,
+  "label" | "placeholder" | "autoFocus" | "onSubmitEditing" | "icon" | "unit"
+> {
   editor: Editor;
   at: At;
   name: "amount" | "gstHst" | "pst";
@@ -20,12 +23,15 @@ export function DollarField({ editor, at, name, ...field }: Props) {
       onChangeText={(text) => editor.edit(at, { [name]: text })}
       inputMode="decimal"
       autoComplete="off"
-      unit="$"
     />
   );
 }
 
 export function AmountField(props: Omit<Props, "name" | "label">) {
   const { t } = useTranslation();
-  return <DollarField {...props} name="amount" label={t("entry.amount")} placeholder={useFormat().typedCents(0)} />;
+  const format = useFormat();
+  const sign = format.money(0).startsWith("$") ? ({ icon: "logo-usd" } as const) : { unit: "$" };
+  return (
+    <DollarField {...props} {...sign} name="amount" label={t("entry.amount")} placeholder={format.typedCents(0)} />
+  );
 }
