@@ -91,7 +91,9 @@ function EditEntryForm({ opened }: { opened: Transaction }) {
   const actions = (
     <>
       <HeaderAction label={t("entry.duplicate")} icon="copy-outline" onPress={duplicate} />
-      {!arrivals.wasDeleted && <HeaderAction label={t("common.delete")} icon="trash-outline" onPress={() => void deleteEntry()} />}
+      {!arrivals.wasDeleted && (
+        <HeaderAction label={t("common.delete")} icon="trash-outline" onPress={() => void deleteEntry()} />
+      )}
     </>
   );
   return (
