@@ -1,4 +1,4 @@
-export interface CacheHolder {
+interface CacheHolder {
   /** The cache is now this holder's alone. */
   onGained(): void;
   /** Another wants the cache, and gets it once this resolves. */

@@ -7,7 +7,7 @@ import { shallow } from "zustand/shallow";
 import type { BooksEngine, EngineState } from "../sync/engine";
 import type { Refusal } from "../sync/outbox";
 
-export interface BooksStatus {
+interface BooksStatus {
   /** A device waits in `first-sync` until it knows whether the user has a business. */
   phase: "opening" | "first-sync" | "needs-onboarding" | "ready" | "unreadable";
   /** Why the phase is `unreadable`. Nothing on the device has been changed. */
@@ -17,7 +17,7 @@ export interface BooksStatus {
   unsortedCount: number;
 }
 
-export interface SyncStatus {
+interface SyncStatus {
   /** False when the device has no network or the server cannot be reached. */
   online: boolean;
   /** How many changes are queued. */

@@ -12,7 +12,7 @@ import { Synchronizer } from "./synchronizer";
 import { Turns } from "./turns";
 import type { Vault } from "./vault";
 
-export interface EngineSetup {
+interface EngineSetup {
   userId: string;
   vault: Vault;
   remote: Remote;
