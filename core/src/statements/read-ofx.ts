@@ -28,7 +28,7 @@ const ENTITIES: Record<string, string> = { apos: "'", quot: '"', nbsp: " " };
 function wellFormed(block: string): string {
   let xml = "";
   for (const [, slash, tag = "", content = ""] of block
-    .replace(/<!\[CDATA\[|\]\]>|<!--.*?-->/g, "")
+    .replace(/<!\[CDATA\[|\]\]>|<!--[^<>]*-->/g, "")
     .matchAll(ELEMENT)) {
     const [name, value] = [tag.toUpperCase(), content.trim()];
     if (USED_GROUP.test(name)) xml += `<${slash}${name}>`;

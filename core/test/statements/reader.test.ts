@@ -178,6 +178,11 @@ test("a file's accounts are told apart, and two cards on one account are not", (
   expect(keyOf("desjardins-history.csv")).toBe(keyOf("desjardins-chequing.csv"));
 });
 
+test("a column of dozens of accounts does not split a file", () => {
+  const rows = Array.from({ length: 30 }, (_, index) => `2026-01-05,Paper,-5,${8000 + index}`);
+  expect(new Set(read(lines(`${HEADER},Account`, ...rows)).rows.map(({ account }) => account)).size).toBe(1);
+});
+
 describe("OFX", () => {
   const row = (fields) => `<STMTTRN>\n<DTPOSTED>20260105230000[-8:PST]<TRNAMT>-5.00${fields}\n</STMTTRN>\n`;
   const statement = (number, rows) =>

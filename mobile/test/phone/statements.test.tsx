@@ -8,10 +8,14 @@ import { currentBooks } from "@/lib/store/books";
 import { openBooks, press } from "./support/app";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
-// Jest cannot run the `import()` that is left for Metro.
-jest.mock("@/lib/banks/load-reader", () => ({
-  loadReader: async () => require("@tracker/core/statements/read-statement"),
-}));
+// Jest cannot run the `import()` that is left for Metro. A phone has no Buffer, which the decoders look for as they load.
+jest.mock("@/lib/banks/load-reader", () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  const reader = require("@tracker/core/statements/read-statement");
+  globalThis.Buffer = nodeBuffer;
+  return { loadReader: async () => reader };
+});
 
 const STATEMENT = readFileSync(join(__dirname, "../../../core/test/statements/fixtures/desjardins-chequing.csv"));
 

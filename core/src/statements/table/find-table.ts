@@ -4,7 +4,7 @@ import { StatementRefusal } from "../statement";
 import { readWrittenAmount } from "../written-amount";
 import { isWrittenDate } from "../written-date";
 import { type BankLayout, HEADED_LAYOUTS } from "./bank-layouts";
-import { type Columns, filledWidth, firstFilled, holdsForMost, type Line } from "./columns";
+import { cellsAt, type Columns, filledWidth, firstFilled, holdsForMost, type Line } from "./columns";
 import { bareLayoutOf, guessColumns } from "./guess-columns";
 import { headingOf, isHeader, namedColumns } from "./headings";
 import { splitLines } from "./split-lines";
@@ -23,6 +23,7 @@ export interface Table {
 }
 
 const LINES_SAMPLED = 120;
+const MOST_ACCOUNTS = 20;
 
 const isDatedAmount = ({ cells }: Line) => {
   const dateAt = cells.findIndex(isWrittenDate);
@@ -38,7 +39,9 @@ function headedTable(header: Line, lines: readonly Line[]): Table {
   const named = namedColumns(headings, layout?.roles);
   const description =
     named.description ?? (named.fallback ? [] : guessColumns(lines.slice(0, LINES_SAMPLED)).description);
-  const columns = { ...named, description };
+  // In a bookkeeper's export, "Account" is the ledger account of each row.
+  const isLedger = new Set(lines.map((line) => cellsAt(line, named.account).join())).size > MOST_ACCOUNTS;
+  const columns = { ...named, description, account: isLedger ? undefined : named.account };
   const layoutKey = keyOf(...header.cells.filter(Boolean).map(foldText));
   return { lines, header, columns, width: filledWidth(header), layout, layoutKey, isGuessed: false };
 }
