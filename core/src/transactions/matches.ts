@@ -23,7 +23,7 @@ export type Matcher = (month: MonthOfTransactions) => MonthMatches;
 
 /** Filters one month at a time and remembers each, so keep the matcher for as long as its arguments are the same. */
 export function matcherFor(books: QueryContext, query: TransactionsQuery, search?: Search): Matcher {
-  const { account, rule, start = "0000", end = "9999" } = query;
+  const { account, rule, start, end } = query;
   const passes = portionTest(books, query);
   const isFound = search ? searchTest(search.text, search.categoryNames) : null;
 
@@ -43,7 +43,7 @@ export function matcherFor(books: QueryContext, query: TransactionsQuery, search
     };
 
     month.forEach((row, at) => {
-      if (row.date < start || row.date > end) return;
+      if ((start && row.date < start) || (end && row.date > end)) return;
       if ((account && row.accountId !== account) || (rule && row.ruleId !== rule)) return;
       const parts = row.parts?.length ? row.parts.filter((part) => isMatch(part, row, at)) : null;
       if (parts ? !parts.length : !isMatch(row, row, at)) return;

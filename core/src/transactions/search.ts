@@ -5,7 +5,7 @@ import { plainDecimal, readCents } from "../money/typed-number";
 import type { Portion, Transaction } from "../records/transaction";
 import { foldText } from "../text/fold";
 
-export const MAX_SEARCH_LENGTH = 120;
+const MAX_SEARCH_LENGTH = 120;
 
 /** Stands before each amount in a row's text, so that "13" finds $13.50 and $130.00 but not $4.13. */
 const AMOUNT_MARK = "\u0001";
@@ -60,12 +60,16 @@ function holdsTerm(text: string, { word, amount }: Term): boolean {
   return (at >= 0 && at < text.indexOf(AMOUNT_MARK)) || text.includes(amount);
 }
 
+function isInCategory(portion: Portion, { categoryIds }: Term): boolean {
+  return categoryIds.size > 0 && portion.classification === "business" && categoryIds.has(portion.categoryId ?? "");
+}
+
 /** Every word must be in the row's text or in the name of the part's category. Null for a blank search. */
 export function searchTest(search: string, categoryNames: ReadonlyMap<string, string>) {
   const terms = termsOf(search, categoryNames);
   if (!terms.length) return null;
-  return (text: string, { classification, categoryId }: Portion): boolean =>
-    terms.every(
-      (term) => holdsTerm(text, term) || (classification === "business" && term.categoryIds.has(categoryId ?? "")),
-    );
+  return (text: string, portion: Portion): boolean => {
+    for (const term of terms) if (!holdsTerm(text, term) && !isInCategory(portion, term)) return false;
+    return true;
+  };
 }

@@ -1,21 +1,21 @@
+import type { FlashListRef } from "@shopify/flash-list";
 import type { Books } from "@tracker/core/books/books";
+import { suggestFor } from "@tracker/core/categories/suggest";
 import type { Transaction } from "@tracker/core/records/transaction";
 import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, type ScrollViewProps } from "react-native";
 import { ListScreen } from "@/components/transactions/ListScreen";
-import type { ListHandle } from "@/components/transactions/RecyclingList";
 import { AboveRows, RowList, RowsHeading } from "@/components/transactions/RowList";
 import { useSteps } from "@/components/transactions/use-steps";
 import { AppText } from "@/components/ui/AppText";
 import { HeaderAction } from "@/components/ui/HeaderAction";
 import { Waiting } from "@/components/ui/NothingHere";
 import { useIsWide } from "@/lib/hooks/use-is-wide";
-import { useToday } from "@/lib/hooks/use-today";
 import { useFormat } from "@/lib/i18n/format";
 import { useKeys } from "@/lib/transactions/use-keys";
+import { useLabels } from "@/lib/transactions/use-labels";
 import { useSelection } from "@/lib/transactions/use-selection";
-import { waitingWords } from "@/lib/transactions/wording";
 import { SortSheet } from "./SortSheet";
 import { type Side, SwipeRow } from "./SwipeRow";
 import { useSorting } from "./use-sorting";
@@ -40,7 +40,7 @@ const idOf = ({ id }: Transaction) => id;
 export function SortingScreen({ title, kind, books, rows, count, notices, empty, closing, refreshControl }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useToday();
+  const labels = useLabels(books);
   const isWide = useIsWide();
   const hasKeys = isWide && Platform.OS === "web";
   const selection = useSelection();
@@ -48,8 +48,7 @@ export function SortingScreen({ title, kind, books, rows, count, notices, empty,
   const { sort, picking, finish } = useSorting(steps);
   const { ids, toggle } = selection;
 
-  const list = useRef<ListHandle>(null);
-  const keepList = useCallback((handle: ListHandle | null) => void (list.current = handle), []);
+  const list = useRef<FlashListRef<Transaction>>(null);
   const [place, setPlace] = useState(0);
   const at = Math.max(0, Math.min(place, rows.length - 1));
   const current = rows[at];
@@ -78,8 +77,8 @@ export function SortingScreen({ title, kind, books, rows, count, notices, empty,
   const renderItem = useCallback(
     ({ item: row }: { item: Transaction }) => (
       <SwipeRow
-        {...waitingWords(books, row, today)}
-        id={row.id}
+        labels={labels}
+        chip={suggestFor(books, row)}
         row={row}
         isSelected={ids?.has(row.id)}
         isCurrent={hasKeys && row.id === currentId}
@@ -88,22 +87,29 @@ export function SortingScreen({ title, kind, books, rows, count, notices, empty,
         onSort={sort}
       />
     ),
-    // The words follow the language, which `format` stands for.
-    // eslint-disable-next-line react-hooks/exhaustive-deps
-    [books, today, ids, currentId, hasKeys, isWide, toggle, sort, format],
+    [books, labels, ids, currentId, hasKeys, isWide, toggle, sort],
   );
 
-  const hint = (
-    <AppText variant="small" tone="secondary">
-      {t(hasKeys ? "inbox.keysHint" : "inbox.swipeHint")}
-    </AppText>
-  );
+  const hint = ids ? "" : t(hasKeys ? "inbox.keysHint" : "inbox.swipeHint");
   const caption = count === null ? t("inbox.toSortUncounted") : t("inbox.toSort", { number: format.quantity(count) });
-  const header = (
-    <>
-      <AboveRows>{notices}</AboveRows>
-      {rows.length > 0 && <RowsHeading caption={caption} aside={!ids && hint} />}
-    </>
+  const hasRows = rows.length > 0;
+  const header = useMemo(
+    () => (
+      <>
+        <AboveRows>{notices}</AboveRows>
+        {hasRows && (
+          <RowsHeading
+            caption={caption}
+            aside={
+              <AppText variant="small" tone="secondary">
+                {hint}
+              </AppText>
+            }
+          />
+        )}
+      </>
+    ),
+    [notices, hasRows, caption, hint],
   );
   return (
     <ListScreen
@@ -120,14 +126,14 @@ export function SortingScreen({ title, kind, books, rows, count, notices, empty,
       }
     >
       <RowList
-        listRef={keepList}
+        ref={list}
         isHeld={picking !== null}
         firstItems={firstItems}
         renderItem={renderItem}
         keyExtractor={idOf}
         refreshControl={refreshControl}
         ListHeaderComponent={header}
-        ListFooterComponent={rows.length > 0 ? closing : null}
+        ListFooterComponent={hasRows ? closing : null}
         ListEmptyComponent={count === null ? <Waiting text={t("common.loading")} /> : empty}
       />
       {picking && <SortSheet books={picking.before} row={picking.row} onFinish={finish} />}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { shallow } from "zustand/shallow";
 import { RowFace, type RowProps, useRowFrame } from "@/components/transactions/TransactionRow";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -12,6 +13,7 @@ import { Icon } from "@/components/ui/Icon";
 import { hapticTick } from "@/lib/device/haptics";
 import { themedStyles } from "@/lib/theme/styles";
 import { SPACE } from "@/lib/theme/tokens";
+import { type Chip, waitingWords } from "@/lib/transactions/wording";
 
 export type Side = "business" | "personal";
 
@@ -26,7 +28,7 @@ const SIDES = ["personal", "business"] as const;
 const ICONS = { business: "briefcase", personal: "person" } as const;
 
 interface Props extends RowProps {
-  row: Transaction;
+  chip: Chip | null;
   /** Where the two buttons stand, if this row has them. */
   buttons: "beside" | "below" | null;
   /** The arrow keys act on this row. */
@@ -43,7 +45,7 @@ function sideOfRelease(distance: number, speed: number, wasArmed: boolean): Side
   return distance > 0 ? "business" : "personal";
 }
 
-export const SwipeRow = memo(function SwipeRow({ row, buttons, isCurrent, onSort, ...face }: Props) {
+function Row({ row, labels, chip, buttons, isCurrent, onSort, ...face }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { frame } = useRowFrame();
@@ -85,7 +87,8 @@ export const SwipeRow = memo(function SwipeRow({ row, buttons, isCurrent, onSort
   }, [offset, wasArmed, row, isSelecting, onSort]);
 
   const following = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const spoken = (side: Side) => t(`inbox.mark.${side}`, { title: face.title });
+  const words = waitingWords(labels, row, chip);
+  const spoken = (side: Side) => t(`inbox.mark.${side}`, { title: words.title });
 
   return (
     <View style={[frame, styles.clip]}>
@@ -94,6 +97,8 @@ export const SwipeRow = memo(function SwipeRow({ row, buttons, isCurrent, onSort
         <Animated.View style={[styles.sheet, buttons === "beside" && styles.inLine, following]}>
           <RowFace
             {...face}
+            row={row}
+            words={words}
             // A mouse that lets go of a drag also clicks.
             onPress={isDragged ? () => undefined : undefined}
             accessibilityActions={SIDES.map((name) => ({ name, label: t(`common.classification.${name}`) }))}
@@ -123,7 +128,17 @@ export const SwipeRow = memo(function SwipeRow({ row, buttons, isCurrent, onSort
       </GestureDetector>
     </View>
   );
-});
+}
+
+const CHIP_FIELDS = ["classification", "categoryId", "businessUsePct", "reason"] as const;
+
+/** Chips are worked out afresh after every swipe, and few of them change. */
+export const SwipeRow = memo(
+  Row,
+  (a, b) =>
+    CHIP_FIELDS.every((field) => a.chip?.[field] === b.chip?.[field]) &&
+    shallow({ ...a, chip: null }, { ...b, chip: null }),
+);
 
 /** What a drag uncovers: the side that a release would choose. */
 function Beneath({ offset }: { offset: { get(): number } }) {

@@ -5,11 +5,10 @@ import type { MonthMatches } from "@tracker/core/transactions/matches";
 import { type ReactElement, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { Waiting } from "@/components/ui/NothingHere";
-import { useToday } from "@/lib/hooks/use-today";
 import { useFormat } from "@/lib/i18n/format";
+import { useLabels } from "@/lib/transactions/use-labels";
 import type { Matches } from "@/lib/transactions/use-matches";
 import type { Selection } from "@/lib/transactions/use-selection";
-import { listedWords } from "@/lib/transactions/wording";
 import { RowList, RowsHeading } from "./RowList";
 import { TransactionRow } from "./TransactionRow";
 
@@ -44,7 +43,7 @@ const typeOf = (item: Item) => typeof item;
 export function MatchList({ books, matches, selection, header, empty, footnoteOf }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useToday();
+  const labels = useLabels(books);
   const { ids, toggle } = selection;
   const firstItems = useCallback((count: number) => itemsOf(matches.months, count), [matches.months]);
   const renderItem = useCallback(
@@ -53,15 +52,16 @@ export function MatchList({ books, matches, selection, header, empty, footnoteOf
       const { row, someParts } = item;
       return (
         <TransactionRow
-          {...listedWords(books, row, someParts, today)}
+          row={row}
+          someParts={someParts}
+          labels={labels}
           footnote={footnoteOf?.(row, someParts)}
-          id={row.id}
           isSelected={ids?.has(row.id)}
           onToggle={toggle}
         />
       );
     },
-    [books, format, today, ids, toggle, footnoteOf],
+    [labels, format, ids, toggle, footnoteOf],
   );
   return (
     <RowList

@@ -1,14 +1,18 @@
-import { memo, type ReactNode, useMemo, useState } from "react";
-import { View } from "react-native";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { memo, type ReactNode, type Ref, useMemo, useState } from "react";
+import { Platform, View } from "react-native";
+import { shallow } from "zustand/shallow";
 import { Section } from "@/components/ui/Section";
 import { themedStyles } from "@/lib/theme/styles";
 import { SPACE } from "@/lib/theme/tokens";
-import { RecyclingList, type RecyclingListProps } from "./RecyclingList";
+import { OrderedCell } from "./OrderedCell";
 
 /** FlashList lays out every item that it is given, so it gets them a page at a time. */
 const PAGE = 100;
+const STAY_AT_OFFSET = { disabled: true };
 
-interface Props<Item> extends Omit<RecyclingListProps<Item>, "data"> {
+interface Props<Item> extends Omit<FlashListProps<Item>, "data"> {
+  ref?: Ref<FlashListRef<Item>>;
   /** The first so many items. Keep its identity until they change. */
   firstItems: (count: number) => readonly Item[];
   /** While it is set, the list goes on showing what it showed. */
@@ -20,18 +24,21 @@ function PagedList<Item>({ firstItems, isHeld, ...passed }: Props<Item>) {
   const [count, setCount] = useState(PAGE);
   const items = useMemo(() => firstItems(count), [firstItems, count]);
   return (
-    <RecyclingList
+    <FlashList
       {...passed}
       data={items}
       onEndReached={() => items.length >= count && setCount(count + PAGE)}
       onEndReachedThreshold={2}
+      CellRendererComponent={OrderedCell}
+      maintainVisibleContentPosition={STAY_AT_OFFSET}
+      keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.contents}
     />
   );
 }
 
-export const RowList = memo(PagedList, (_before, { isHeld = false }) => isHeld) as typeof PagedList;
+export const RowList = memo(PagedList, (before, now) => now.isHeld || shallow(before, now)) as typeof PagedList;
 
 /** A caption over a run of rows. */
 export function RowsHeading({ caption, aside }: { caption: string; aside?: ReactNode }) {

@@ -1,4 +1,6 @@
+import type { Portion, Transaction } from "@tracker/core/records/transaction";
 import { memo } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
@@ -7,20 +9,27 @@ import { Tappable, type TappableProps } from "@/components/ui/Tappable";
 import { openTransaction } from "@/lib/navigation/destinations";
 import { themedStyles } from "@/lib/theme/styles";
 import { SPACE } from "@/lib/theme/tokens";
-import type { RowWords } from "@/lib/transactions/wording";
+import { type Labels, listedWords, type RowWords } from "@/lib/transactions/wording";
 
-export interface RowProps extends RowWords {
-  id: string;
+export interface RowProps {
+  row: Transaction;
+  labels: Labels;
   /** Undefined unless the user is selecting. */
   isSelected: boolean | undefined;
   onToggle: (id: string) => void;
 }
 
-type FaceProps = RowProps & Pick<TappableProps, "accessibilityActions" | "onAccessibilityAction" | "onPress" | "style">;
+interface FaceProps
+  extends
+    Omit<RowProps, "labels">,
+    Pick<TappableProps, "accessibilityActions" | "onAccessibilityAction" | "onPress" | "style"> {
+  words: RowWords;
+  footnote?: string;
+}
 
 /** A tap opens the transaction and a long press selects it. */
-export function RowFace(props: FaceProps) {
-  const { id, title, detail, amount, isMoneyIn, badge, badgeTone, spokenBadge, footnote, isSelected, onToggle } = props;
+export function RowFace({ row: { id }, words, footnote, isSelected, onToggle, ...props }: FaceProps) {
+  const { title, detail, amount, isMoneyIn, badge, badgeTone, spokenBadge } = words;
   const styles = useStyles();
   const isSelecting = isSelected !== undefined;
   return (
@@ -58,8 +67,12 @@ export function RowFace(props: FaceProps) {
   );
 }
 
-export const TransactionRow = memo(function TransactionRow(props: RowProps) {
-  return <RowFace {...props} style={useRowFrame().frame} />;
+type Props = RowProps & { someParts: readonly Portion[] | undefined; footnote: string | undefined };
+
+export const TransactionRow = memo(function TransactionRow({ labels, someParts, ...face }: Props) {
+  // The words follow the language.
+  useTranslation();
+  return <RowFace {...face} words={listedWords(labels, face.row, someParts)} style={useRowFrame().frame} />;
 });
 
 /** Each row draws its own sides and bottom. The heading above draws the first one's top. */

@@ -5,7 +5,9 @@ type Months = Books["transactionsByMonth"];
 type Work<Result> = (month: MonthOfTransactions) => Result;
 
 /** Work stops for the screen after this long, which leaves most of a tap's 100 ms for drawing. */
-const SLICE_MS = 16;
+const SLICE_MS = 12;
+/** Drawing each slice would take longer than the work, so unfinished results show only this often. */
+const SHOW_EVERY_MS = 200;
 
 function oneSliceMore<Result>(months: Months, work: Work<Result>, done: readonly Result[]): readonly Result[] {
   const results = [...done];
@@ -22,14 +24,18 @@ function workOn<Result>(
   months: Months,
   work: Work<Result>,
   done: readonly Result[],
-  onSlice?: (results: readonly Result[]) => void,
+  onResults?: (results: readonly Result[]) => void,
 ): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let shownAt = performance.now();
   const next = (results: readonly Result[]) => {
     if (results.length >= months.size) return;
     timer = setTimeout(() => {
       const more = oneSliceMore(months, work, results);
-      onSlice?.(more);
+      if (more.length === months.size || performance.now() - shownAt > SHOW_EVERY_MS) {
+        shownAt = performance.now();
+        onResults?.(more);
+      }
       next(more);
     });
   };

@@ -1,7 +1,7 @@
 import type { Books } from "@tracker/core/books/books";
 import type { Day } from "@tracker/core/calendar/day";
 import { categoriesById, type Category } from "@tracker/core/categories/catalogue";
-import { suggestFor } from "@tracker/core/categories/suggest";
+import type { Suggestion } from "@tracker/core/categories/suggest";
 import { sumOf } from "@tracker/core/deductions/amounts";
 import type { Account } from "@tracker/core/records/account";
 import { type Portion, portionsOf, signedCents, type Transaction } from "@tracker/core/records/transaction";
@@ -23,8 +23,10 @@ export interface RowWords {
   badgeTone?: "goldText" | "danger" | "secondary";
   /** What a screen reader says for the badge, where that is more. */
   spokenBadge?: string;
-  footnote?: string;
 }
+
+/** What a row's words need besides its transaction. It outlasts a swipe, so that the other rows are not drawn again. */
+export type Labels = Pick<Books, "accounts" | "categories"> & { readonly today: Day };
 
 export const joined = (...parts: readonly (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(" · ");
@@ -43,18 +45,18 @@ export function sortingLabel(books: Pick<Books, "categories">, sorting: Omit<Sor
   return joined(categoryName(category), hasShare && currentFormat().percent(sorting.businessUsePct));
 }
 
-function amountLabel(signed: number): string {
+export function amountLabel(signed: number): string {
   return signed > 0 ? currentFormat().signedMoney(signed) : currentFormat().money(Math.abs(signed));
 }
 
-function plainWords(books: Books, row: Transaction, someParts: readonly Portion[] | undefined, today: Day): RowWords {
+function plainWords(labels: Labels, row: Transaction, someParts: readonly Portion[] | undefined): RowWords {
   const format = currentFormat();
-  const account = books.accounts.find(({ id }) => id === row.accountId);
+  const account = labels.accounts.find(({ id }) => id === row.accountId);
   const signed = sumOf(someParts ?? [row], signedCents);
   return {
     title: titleOf(row),
     detail: joined(
-      format.shortDay(row.date, today),
+      format.shortDay(row.date, labels.today),
       account && accountLabel(account),
       someParts && i18n.t("transactions.row.partOf", { amount: format.money(row.amountCents) }),
       row.ruleId && i18n.t("transactions.row.byRule"),
@@ -64,9 +66,9 @@ function plainWords(books: Books, row: Transaction, someParts: readonly Portion[
   };
 }
 
-function statusBadge(books: Books, portions: readonly Portion[]): Pick<RowWords, "badge" | "badgeTone"> {
+function statusBadge(labels: Labels, portions: readonly Portion[]): Pick<RowWords, "badge" | "badgeTone"> {
   const [first] = portions;
-  if (portions.some((portion) => isUncategorized(books, portion))) {
+  if (portions.some((portion) => isUncategorized(labels, portion))) {
     return { badge: i18n.t("common.uncategorized"), badgeTone: "danger" };
   }
   if (!first || portions.some(isUnsorted)) {
@@ -76,30 +78,31 @@ function statusBadge(books: Books, portions: readonly Portion[]): Pick<RowWords,
   if (first.classification === "personal") {
     return { badge: i18n.t("common.classification.personal"), badgeTone: "secondary" };
   }
-  const kind = categoriesById(books.categories).get(first.categoryId ?? "")?.kind;
+  const kind = categoriesById(labels.categories).get(first.categoryId ?? "")?.kind;
   const isRefund = kind !== "either" && kind !== first.direction;
-  const label = sortingLabel(books, { ...first, classification: "business" });
+  const label = sortingLabel(labels, { ...first, classification: "business" });
   return { badge: joined(isRefund && i18n.t("transactions.row.refund"), label) };
 }
 
 /** A row of Transactions, which says how it is sorted. */
-export function listedWords(books: Books, row: Transaction, someParts: readonly Portion[] | undefined, today: Day) {
-  return { ...plainWords(books, row, someParts, today), ...statusBadge(books, someParts ?? portionsOf(row)) };
+export function listedWords(labels: Labels, row: Transaction, someParts: readonly Portion[] | undefined): RowWords {
+  return { ...plainWords(labels, row, someParts), ...statusBadge(labels, someParts ?? portionsOf(row)) };
 }
 
+export type Chip = Omit<Suggestion, "taxChoice">;
+
 /** A row of the Inbox, which says how it is likely to be sorted. */
-export function waitingWords(books: Books, row: Transaction, today: Day): RowWords {
-  const open = openPortion(books, row);
+export function waitingWords(labels: Labels, row: Transaction, chip: Chip | null): RowWords {
+  const open = openPortion(labels, row);
   const someParts = open === row ? undefined : [open];
-  if (!isUnsorted(open)) return listedWords(books, row, someParts, today);
-  const words = plainWords(books, row, someParts, today);
-  const suggestion = someParts ? null : suggestFor(books, row);
-  if (!suggestion) return words;
-  const badge = sortingLabel(books, suggestion);
+  if (!isUnsorted(open)) return listedWords(labels, row, someParts);
+  const words = plainWords(labels, row, someParts);
+  if (!chip || someParts) return words;
+  const badge = sortingLabel(labels, chip);
   return {
     ...words,
     badge,
-    badgeTone: suggestion.classification === "personal" ? "secondary" : "goldText",
-    spokenBadge: i18n.t(suggestion.reason === "history" ? "inbox.lastChoice" : "inbox.suggested", { choice: badge }),
+    badgeTone: chip.classification === "personal" ? "secondary" : "goldText",
+    spokenBadge: i18n.t(chip.reason === "history" ? "inbox.lastChoice" : "inbox.suggested", { choice: badge }),
   };
 }

@@ -1,0 +1,38 @@
+import { useImperativeHandle, useLayoutEffect, useRef } from "react";
+import { View } from "react-native";
+import type { CellProps } from "./OrderedCell";
+
+const indexOf = new WeakMap<Element, number>();
+const toArrange = new Set<Element>();
+
+/** Moving an element takes the focus from it, so the others move around the one that has it. */
+function arrange(list: Element): void {
+  toArrange.delete(list);
+  const cells = [...list.children].filter((cell) => indexOf.has(cell));
+  cells.sort((a, b) => (indexOf.get(a) ?? 0) - (indexOf.get(b) ?? 0));
+  const focused = cells.findIndex((cell) => cell.contains(document.activeElement));
+  const fixed = focused >= 0 ? focused : Math.floor(cells.length / 2);
+  const outwards = (run: Element[], side: "before" | "after") =>
+    run.reduce((placed, cell) => {
+      if (cell !== (side === "after" ? placed.nextSibling : placed.previousSibling)) placed[side](cell);
+      return cell;
+    });
+  if (cells.length === 0) return;
+  outwards(cells.slice(fixed), "after");
+  outwards(cells.slice(0, fixed + 1).reverse(), "before");
+}
+
+/** FlashList reuses its views out of order, and a browser's Tab key and screen reader follow the order of the views. */
+export function OrderedCell({ index, ref, ...props }: CellProps) {
+  const view = useRef<View>(null);
+  useImperativeHandle(ref, () => view.current as View, []);
+  useLayoutEffect(() => {
+    const cell = view.current as unknown as Element;
+    const list = cell.parentElement;
+    indexOf.set(cell, index);
+    if (!list || toArrange.has(list)) return;
+    toArrange.add(list);
+    queueMicrotask(() => arrange(list));
+  }, [index]);
+  return <View {...props} ref={view} />;
+}
