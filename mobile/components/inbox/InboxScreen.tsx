@@ -35,7 +35,7 @@ export function InboxScreen() {
   }
 
   const importButton = (
-    <Button kind="link" icon="document-attach-outline" label={t("transactions.import")} onPress={openImport} />
+    <Button kind="link" icon="download-outline" label={t("transactions.import")} onPress={openImport} />
   );
   const notices = (
     <>

@@ -42,6 +42,7 @@ export function SortSheet({ books, row, onFinish }: Props) {
           kind="link"
           label={t("common.edit")}
           spokenLabel={t("inbox.tax.edit")}
+          style={styles.edit}
           onPress={() => setIsEditing(true)}
         />
         {isEditing && (
@@ -73,6 +74,7 @@ export function SortSheet({ books, row, onFinish }: Props) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", alignItems: "center", paddingRight: 6 },
+  line: { flexDirection: "row", alignItems: "center" },
+  edit: { justifyContent: "flex-end", paddingRight: 14 },
   box: { flex: 1 },
 });

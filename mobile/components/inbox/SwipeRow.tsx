@@ -91,9 +91,9 @@ function Row({ row, labels, chip, buttons, isCurrent, onSort, ...face }: Props) 
   const spoken = (side: Side) => t(`inbox.mark.${side}`, { title: words.title });
 
   return (
-    <View style={[frame, styles.clip]}>
-      {isDragged && <Beneath offset={offset} />}
-      <GestureDetector gesture={pan} touchAction="pan-y">
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View collapsable={false} style={[frame, styles.clip]}>
+        {isDragged && <Beneath offset={offset} />}
         <Animated.View style={[styles.sheet, buttons === "beside" && styles.inLine, following]}>
           <RowFace
             {...face}
@@ -125,8 +125,8 @@ function Row({ row, labels, chip, buttons, isCurrent, onSort, ...face }: Props) 
           )}
           {isCurrent && <View style={styles.cursor} />}
         </Animated.View>
-      </GestureDetector>
-    </View>
+      </View>
+    </GestureDetector>
   );
 }
 

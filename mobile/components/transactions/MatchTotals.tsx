@@ -22,7 +22,7 @@ export function MatchTotals({ matches: { months, isComplete } }: { matches: Matc
         <AppText variant="small" tone="secondary">
           {label}
         </AppText>
-        <AppText variant="strong" tone={tone} figure>
+        <AppText variant="action" tone={tone} figure>
           {value}
         </AppText>
       </View>
@@ -42,8 +42,8 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "space-between",
-    columnGap: SPACE.sm,
-    paddingHorizontal: 14,
+    columnGap: SPACE.xs,
+    paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
     backgroundColor: palette.card,
     borderWidth: 1,

@@ -1,10 +1,12 @@
+import type { Ref } from "react";
 import { View, type ViewProps } from "react-native";
-import type { ComponentType, Ref } from "react";
 
 export interface CellProps extends ViewProps {
   index: number;
   ref?: Ref<View>;
 }
 
-/** What holds one item of a list. A phone's screen reader follows where views stand, so any order will do. */
-export const OrderedCell: ComponentType<CellProps> = View;
+/** What holds one item of a list. Only a browser needs the cells put in order. */
+export function OrderedCell({ index, ...props }: CellProps) {
+  return <View {...props} />;
+}

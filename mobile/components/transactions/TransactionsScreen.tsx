@@ -107,12 +107,7 @@ export function TransactionsScreen() {
           {isNarrowed && (
             <IconButton label={t("transactions.filters.reset")} icon="funnel" tone="goldText" onPress={clear} />
           )}
-          <IconButton
-            label={t("transactions.import")}
-            icon="document-attach-outline"
-            tone="icon"
-            onPress={openImport}
-          />
+          <IconButton label={t("transactions.import")} icon="download-outline" tone="icon" onPress={openImport} />
         </View>
       )}
       <MatchList books={books} matches={matches} selection={selection} header={header} empty={empty} />

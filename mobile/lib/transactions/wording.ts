@@ -34,7 +34,8 @@ export const joined = (...parts: readonly (string | false | null | undefined)[])
 /** For a plural sentence: `count` picks the form, and `number` is it with its thousands grouped. */
 export const counted = (count: number) => ({ count, number: currentFormat().quantity(count) });
 
-export const accountLabel = ({ name, mask }: Account): string => (mask ? `${name} ··${mask}` : name);
+export const accountLabel = ({ name, mask }: Pick<Account, "name" | "mask">): string =>
+  mask ? `${name} ··${mask}` : name;
 
 /** "Personal", "Office" or "Telephone and utilities · 60%". */
 export function sortingLabel(books: Pick<Books, "categories">, sorting: Omit<Sorting, "taxChoice">): string {
