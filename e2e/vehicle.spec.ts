@@ -14,15 +14,12 @@ import {
   text,
   working,
 } from "./support";
+import { fillIn } from "./support/entry";
 
 const spent = (categoryId, date, dollars, fields = {}) =>
   aTransaction({ categoryId, date, amountCents: dollars * 100, ...fields });
 const tick = (page, name) => page.getByRole("checkbox", { name, exact: true }).click();
 const civic = (fields = {}) => aUseRecord({ id: "car", name: "Civic", ...fields });
-
-async function fillIn(page, values) {
-  for (const [label, value] of Object.entries<string>(values)) await field(page, label).fill(value);
-}
 
 async function logTrip(page, values) {
   await button(page, "Add a trip").click();
@@ -46,6 +43,10 @@ test("two numbers give the share, and $100 at 5,000 of 20,000 km deducts $25.00"
   await expect(headline(page)).toContainText("5,000 of 20,000 km · Provisional");
   await expect(working(page, "Business share, 25% of $100.00: $25.00")).toBeVisible();
   await expectAccessible(page);
+
+  await goTo(page, "Reports");
+  await choice(page, "Year").click();
+  await expect(working(page, "Vehicle 9281: $25.00 of $100.00 spent")).toBeVisible();
 });
 
 test("a driver keeps a logbook and changes cars in June", async ({ page, openBooks, anotherDevice }) => {
@@ -215,4 +216,55 @@ test("a total from part-way through a year that has ended is pointed out", async
   const notice = button(page, /The total km dates from Mar 3, 2026/);
   await notice.click();
   await expect(notice).toBeHidden();
+});
+
+test("a change that moves a filed return says by how much, and a row opens its transactions", async ({
+  page,
+  openBooks,
+}) => {
+  const filed = {
+    start: "2026-01-01",
+    end: "2026-03-31",
+    dueDate: "2026-04-30",
+    status: "filed",
+    collectedCents: 0,
+    itcCents: 650,
+  };
+  await openBooks({
+    useRecords: [civic({ totalQty: 100, businessQty: 0, usesLogbook: true })],
+    trips: [aTrip({ km: 50 })],
+    transactions: [spent("vehicle-fuel", "2026-02-01", 113, { gstHstCents: 1300, description: "Petro-Canada" })],
+    taxPeriods: [{ ...filed, id: "first-quarter", businessId: "business", updatedAt: "2026-04-20T00:00:00.000Z" }],
+  });
+  await page.goto("/home-vehicle?kind=vehicle&year=2026");
+  await field(page, "Total km").fill("200");
+  await expect(text(page, /filed return for Jan – Mar 2026 would be off.*\$3\.25/)).toBeVisible();
+  await button(page, "Cancel").click();
+  await button(page, "Delete this vehicle").click();
+  await expect(text(page, /would be off.*\$6\.50/)).toBeVisible();
+  await button(page, "Cancel").click();
+
+  await button(page, "Fuel: $100.00").click();
+  await expect(button(page, /^Petro-Canada/)).toBeVisible();
+  await button(page, "Back").click();
+
+  await button(page, /^Logbook/).click();
+  await button(page, /^Log again/).click();
+  await field(page, "Date").fill("2026-05-01");
+  await expect(text(page, /would be off.*\$6\.50/)).toBeVisible();
+});
+
+test("with two cars at once, an expense takes the lower share until one is chosen", async ({ page, openBooks }) => {
+  await openBooks({
+    useRecords: [civic()],
+    transactions: [spent("vehicle-fuel", "2026-02-01", 100, { description: "Petro-Canada" })],
+  });
+  await page.goto("/home-vehicle?kind=vehicle&year=2026");
+  await button(page, "Add another vehicle").click();
+  await button(page, "I use both").click();
+  await fillIn(page, { Name: "Van", "Total km": "1000", "Business km": "900" });
+  await button(page, "Save").click();
+  await expect(working(page, "Deductible for the year: $25.00")).toBeVisible();
+  await button(page, /^1 expense could belong to more than one vehicle/).click();
+  await expect(button(page, /^Petro-Canada/)).toBeVisible();
 });

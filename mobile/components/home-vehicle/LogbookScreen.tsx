@@ -1,10 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { type Logbook, logbookCsv, logbookOf } from "@tracker/core/business-use/logbook";
 import type { VehiclePlace } from "@tracker/core/business-use/trip-form";
 import { Redirect } from "expo-router";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { RowList } from "@/components/transactions/RowList";
 import { Button } from "@/components/ui/Button";
 import { HeaderAction } from "@/components/ui/HeaderAction";
 import { NothingHere, Waiting } from "@/components/ui/NothingHere";
@@ -15,7 +14,6 @@ import { backToVehicle, openTrip, useVehicleInAddress } from "@/lib/home-vehicle
 import { recordName } from "@/lib/home-vehicle/wording";
 import { useBooks, useBooksStatus } from "@/lib/store/books";
 import { useSyncStatus } from "@/lib/store/sync-status";
-import { SPACE } from "@/lib/theme/tokens";
 import { MonthRow, TripRow } from "./logbook-rows";
 import { LogbookSummary } from "./LogbookSummary";
 
@@ -23,8 +21,6 @@ type Row = Logbook["rows"][number];
 
 const keyOf = (row: Row) => ("month" in row ? row.month : row.id);
 const typeOf = (row: Row) => ("month" in row ? "month" : "trip");
-// A new trip goes in at the top, where it should be seen.
-const FOLLOW_THE_TOP = { disabled: true };
 
 export function LogbookScreen() {
   const vehicle = useVehicleInAddress();
@@ -48,6 +44,7 @@ function VehicleLogbook({ vehicle }: { vehicle: VehiclePlace }) {
     }
   }
 
+  const firstRows = useCallback((count: number) => logbook.rows.slice(0, count), [logbook]);
   const renderRow = useCallback(
     ({ item }: { item: Row }) =>
       "month" in item ? <MonthRow total={item} /> : <TripRow vehicle={vehicle} trip={item} />,
@@ -64,14 +61,11 @@ function VehicleLogbook({ vehicle }: { vehicle: VehiclePlace }) {
       footer={<Button icon="add" label={t("homeVehicle.trip.add")} onPress={() => openTrip(vehicle)} />}
     >
       {isComplete ? (
-        <FlashList
-          testID="logbook"
-          data={logbook.rows}
+        <RowList
+          firstItems={firstRows}
           keyExtractor={keyOf}
           getItemType={typeOf}
           renderItem={renderRow}
-          maintainVisibleContentPosition={FOLLOW_THE_TOP}
-          contentContainerStyle={styles.contents}
           ListHeaderComponent={<LogbookSummary books={books} vehicle={vehicle} logbook={logbook} />}
           ListEmptyComponent={
             <NothingHere
@@ -87,7 +81,3 @@ function VehicleLogbook({ vehicle }: { vehicle: VehiclePlace }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  contents: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: 72 },
-});

@@ -4,7 +4,7 @@ import { keepsLogbook } from "@tracker/core/business-use/records";
 import type { VehiclePlace } from "@tracker/core/business-use/trip-form";
 import { tripsExceedTotal } from "@tracker/core/deductions/use-share";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { AboveRows } from "@/components/transactions/RowList";
 import { Card } from "@/components/ui/Card";
 import { HeadlineCard } from "@/components/ui/HeadlineCard";
 import { Icon } from "@/components/ui/Icon";
@@ -14,7 +14,6 @@ import { Section } from "@/components/ui/Section";
 import { backToVehicle, openTrip } from "@/lib/home-vehicle/addresses";
 import { kmText, recordName, tripCountText } from "@/lib/home-vehicle/wording";
 import { useFormat } from "@/lib/i18n/format";
-import { SPACE } from "@/lib/theme/tokens";
 
 interface Props {
   books: Books;
@@ -31,7 +30,7 @@ export function LogbookSummary({ books, vehicle, logbook }: Props) {
   const fix = { label: t("common.fix"), onPress: () => backToVehicle(vehicle) };
   const frequent = frequentTrips(books.trips);
   return (
-    <View style={styles.summary}>
+    <AboveRows>
       <HeadlineCard
         caption={`${recordName(books, { ...vehicle, kind: "vehicle" })} · ${year}`}
         figure={kmText(logbook.km)}
@@ -59,8 +58,6 @@ export function LogbookSummary({ books, vehicle, logbook }: Props) {
           </Card>
         </Section>
       )}
-    </View>
+    </AboveRows>
   );
 }
-
-const styles = StyleSheet.create({ summary: { gap: SPACE.md } });

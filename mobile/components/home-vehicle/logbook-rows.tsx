@@ -4,6 +4,7 @@ import type { Trip } from "@tracker/core/records/trip";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { RowsHeading } from "@/components/transactions/RowList";
 import { AppText } from "@/components/ui/AppText";
 import { Tappable } from "@/components/ui/Tappable";
 import { openTrip } from "@/lib/home-vehicle/addresses";
@@ -13,18 +14,12 @@ import { themedStyles } from "@/lib/theme/styles";
 import { SPACE } from "@/lib/theme/tokens";
 
 export const MonthRow = memo(function MonthRow({ total }: { total: MonthTotal }) {
-  const styles = useStyles();
-  const format = useFormat();
-  return (
-    <View style={styles.month}>
-      <AppText variant="caption" tone="secondary" role="heading" aria-level={2}>
-        {format.month(total.month)}
-      </AppText>
-      <AppText variant="label" figure>
-        {tripsText(total.tripCount, total.km)}
-      </AppText>
-    </View>
+  const totals = (
+    <AppText variant="label" figure>
+      {tripsText(total.tripCount, total.km)}
+    </AppText>
   );
+  return <RowsHeading caption={useFormat().month(total.month)} aside={totals} />;
 });
 
 export const TripRow = memo(function TripRow({ vehicle, trip }: { vehicle: VehiclePlace; trip: Trip }) {
@@ -57,17 +52,6 @@ export const TripRow = memo(function TripRow({ vehicle, trip }: { vehicle: Vehic
 });
 
 const useStyles = themedStyles((palette) => ({
-  month: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    justifyContent: "space-between",
-    columnGap: SPACE.md,
-    paddingTop: SPACE.lg,
-    paddingBottom: SPACE.sm,
-    borderBottomWidth: 1,
-    borderColor: palette.border,
-  },
   trip: {
     flexDirection: "row",
     alignItems: "center",

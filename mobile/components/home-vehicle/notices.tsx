@@ -4,6 +4,7 @@ import { taxYearRange } from "@tracker/core/calendar/fiscal-year";
 import { missingRecords } from "@tracker/core/deductions/missing-records";
 import { isProvisionalYear } from "@tracker/core/deductions/year-end";
 import { type ReportWarning, reportWarnings } from "@tracker/core/reports/warnings";
+import { useDeferredValue, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui/Notice";
 import { save } from "@/components/ui/save";
@@ -75,7 +76,9 @@ export function OtherYearNotices({ books, drafts, place, onTurn }: OtherYearProp
   const yearText = ({ taxYear }: Turn) => format.taxYear(taxYear, books.business.fiscalYearStart);
   const opening = (turn: Turn) => ({ label: t("common.open"), onPress: () => onTurn(turn) });
   const unsaved = drafts.unsaved.filter((draft) => draft.place.id !== place.id);
-  const missing = missingRecords(books)
+  // This reads every year's transactions, so it waits until the rest of the screen is drawn.
+  const drawnBooks = useDeferredValue<Books | null>(books, null);
+  const missing = useMemo(() => (drawnBooks ? missingRecords(drawnBooks) : []), [drawnBooks])
     .filter(({ kind, taxYear }) => kind !== place.kind || taxYear !== place.taxYear)
     .filter(({ taxYear }) => !isProvisionalYear(books.business, taxYear, today))
     .slice(0, MOST_YEARS_NAMED);
