@@ -83,8 +83,13 @@ export function AddOrDelete({
 
   return (
     <>
-      <Button kind="plain" icon="add" label={t(`homeVehicle.${kind}.add`)} onPress={addAnother} />
-      <Button kind="danger" icon="trash-outline" label={t(`homeVehicle.${kind}.delete`)} onPress={remove} />
+      <Button kind="plain" icon="add" label={t(`homeVehicle.${kind}.add`)} onPress={() => void addAnother()} />
+      <Button
+        kind="danger"
+        icon="trash-outline"
+        label={t(`homeVehicle.${kind}.delete`)}
+        onPress={() => void remove()}
+      />
     </>
   );
 }
