@@ -4,7 +4,7 @@ export const DATE_ORDERS = ["mdy", "dmy", "ymd"] as const;
 export const ASSIGNABLE_COLUMNS = ["date", "description", "amount", "out", "in"] as const;
 
 export type DateOrder = (typeof DATE_ORDERS)[number];
-export type AssignableColumn = (typeof ASSIGNABLE_COLUMNS)[number];
+type AssignableColumn = (typeof ASSIGNABLE_COLUMNS)[number];
 
 /** What the user said about a file, over what the reader worked out. A null column is one not to use. */
 export const importChoicesSchema = z.object({

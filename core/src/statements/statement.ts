@@ -26,7 +26,7 @@ export interface StatementRow {
   readonly bankId?: string;
 }
 
-export type RoutineSkip = "foreign-currency" | "pending" | "declined" | "zero-amount" | "future-date" | "balance";
+type RoutineSkip = "foreign-currency" | "pending" | "declined" | "zero-amount" | "future-date" | "balance";
 
 export type RowProblem =
   | "bad_date"

@@ -178,6 +178,10 @@ test("a file's accounts are told apart, and two cards on one account are not", (
   expect(keyOf("desjardins-history.csv")).toBe(keyOf("desjardins-chequing.csv"));
 });
 
+test("a bank is known by its columns, whatever its merchants are called", () => {
+  expect(read(lines("03/04/2026,7-11,5.00,,95.00", "03/05/2026,A&W,4.00,,91.00")).institution).toBe("TD");
+});
+
 test("a column of dozens of accounts does not split a file", () => {
   const rows = Array.from({ length: 30 }, (_, index) => `2026-01-05,Paper,-5,${8000 + index}`);
   expect(new Set(read(lines(`${HEADER},Account`, ...rows)).rows.map(({ account }) => account)).size).toBe(1);

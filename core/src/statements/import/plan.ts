@@ -13,7 +13,7 @@ import { accountsIn, type Destinations } from "./destinations";
 import { findLookalikes } from "./lookalikes";
 import { rowIdentifier } from "./row-ids";
 
-export interface PlannedAccount {
+interface PlannedAccount {
   readonly source: StatementAccount;
   readonly account: Draft<"account">;
   readonly isNew: boolean;
@@ -30,7 +30,7 @@ export interface ImportPlan {
   readonly deletedBefore: number;
 }
 
-export interface ImportTotals {
+interface ImportTotals {
   readonly count: number;
   readonly range: DayRange | undefined;
   readonly inCents: number;

@@ -14,7 +14,7 @@ export interface BankLayout {
   readonly noise?: RegExp;
 }
 
-export interface HeadedLayout extends BankLayout {
+interface HeadedLayout extends BankLayout {
   /** Known by these headings, in any order and among any others. */
   readonly headings: readonly Heading[];
   readonly roles?: HeadingsByRole;

@@ -5,7 +5,7 @@ import { cellsAt, type Columns, filledWidth, firstFilled, holdsForMost, type Lin
 
 const centsIn = (cell = "") => readWrittenAmount(cell)?.cents;
 
-const isWords = (cell: string) => /[a-z]{2}/i.test(cell) && !isWrittenDate(cell) && centsIn(cell) === undefined;
+const isWords = (cell: string) => !isBlankAmount(cell) && !isWrittenDate(cell) && centsIn(cell) === undefined;
 
 function fillsOneSide(line: Line, sides: readonly number[]): boolean {
   const filled = cellsAt(line, sides).filter((cell) => !isBlankAmount(cell));

@@ -67,7 +67,8 @@ export function readEntries(table: Table, columns: Columns, dayOf: (value: strin
     const date = days[index];
     if (date) return [readDated(line, date)];
     const isAmongRows = firstDated < index && index < lastDated;
-    if (isFurniture(line, table, isAmongRows, !("reason" in readMoney(line)))) return [];
+    const money = readMoney(line);
+    if (isFurniture(line, table, isAmongRows, "cents" in money && money.cents !== 0)) return [];
     if (PENDING.test(foldText(firstFilled(line, [...(columns.status ?? []), ...(columns.date ?? [])])))) {
       return [{ line: line.number, reason: "pending" }];
     }

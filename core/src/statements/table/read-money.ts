@@ -5,7 +5,7 @@ import type { UnreadableRow } from "../statement";
 import { decimalMarkOf, isBlankAmount, readWrittenAmount, type WrittenAmount } from "../written-amount";
 import { cellsAt, type Columns, firstFilled, holdsForMost, type Line } from "./columns";
 
-export type MoneyReader = (line: Line) => WrittenAmount | UnreadableRow;
+type MoneyReader = (line: Line) => WrittenAmount | UnreadableRow;
 
 const LINES_SAMPLED = 500;
 
