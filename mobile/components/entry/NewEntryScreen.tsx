@@ -41,7 +41,8 @@ function NewEntryForm({ id, initial, context, onAnother }: Props) {
       const values = form.getValues();
       const changes = entryChanges(entry, { id, repeatsMonthly: values.repeatsMonthly }, context);
       const count = changes.filter(({ type }) => type === "transaction").length;
-      if (await save(changes, t("entry.added", { count, description: entry.description }))) next(values);
+      const doneText = t("entry.added", { count, description: entry.description });
+      if (await editor.finish(() => save(changes, doneText))) next(values);
     });
 
   return (

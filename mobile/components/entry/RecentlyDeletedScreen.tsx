@@ -1,9 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { edit, restore } from "@tracker/core/books/change";
 import { daysLeftToRestore } from "@tracker/core/entry/restoring";
 import { signedCents } from "@tracker/core/records/transaction";
 import type { Version } from "@tracker/core/sync/version";
 import { titleOf } from "@tracker/core/transactions/search";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useToday } from "@/lib/hooks/use-today";
@@ -14,6 +14,7 @@ import { themedStyles } from "@/lib/theme/styles";
 import { SPACE } from "@/lib/theme/tokens";
 import { joined } from "@/lib/transactions/wording";
 import { filedEffectTexts } from "../taxes/difference-words";
+import { RowList } from "../transactions/RowList";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { ListRow } from "../ui/ListRow";
@@ -25,32 +26,28 @@ export function RecentlyDeletedScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const deleted = useRecentlyDeleted();
+  const firstItems = useCallback((count: number) => deleted.slice(0, count), [deleted]);
   const isComplete = useBooksStatus((status) => status.complete);
   const empty = isComplete ? (
-    <NothingHere icon="trash-outline" title={t("entry.deleted.none")} text={t("entry.deleted.kept")}>
+    <NothingHere icon="trash-outline" title={t("entry.deleted.none")}>
       <Button kind="plain" label={t("entry.deleted.seeTransactions")} onPress={() => openTab("/transactions")} />
     </NothingHere>
   ) : (
     <Waiting text={t("common.loading")} />
   );
   return (
-    <Screen kind="more" list={deleted.length > 0} title={t("common.places.recentlyDeleted")}>
-      {deleted.length === 0 ? (
-        empty
-      ) : (
-        <FlashList
-          data={deleted}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item, index }) => <DeletedRow version={item} isFirst={index === 0} />}
-          contentContainerStyle={styles.list}
-          maintainVisibleContentPosition={{ disabled: true }}
-          ListHeaderComponent={
-            <AppText variant="small" tone="secondary" style={styles.introduction}>
-              {t("entry.deleted.kept")}
-            </AppText>
-          }
-        />
-      )}
+    <Screen kind="more" list title={t("common.places.recentlyDeleted")}>
+      <RowList
+        firstItems={firstItems}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <DeletedRow version={item} isFirst={item === deleted[0]} />}
+        ListEmptyComponent={empty}
+        ListHeaderComponent={
+          <AppText variant="small" tone="secondary" style={styles.introduction}>
+            {t("entry.deleted.kept")}
+          </AppText>
+        }
+      />
     </Screen>
   );
 }
@@ -88,8 +85,7 @@ function DeletedRow({ version, isFirst }: { version: Version<"transaction">; isF
 }
 
 const useStyles = themedStyles((palette) => ({
-  list: { paddingHorizontal: SPACE.lg, paddingBottom: 72 },
-  introduction: { paddingVertical: SPACE.md },
+  introduction: { paddingBottom: SPACE.md },
   row: { backgroundColor: palette.card, borderWidth: 1, borderTopWidth: 0, borderColor: palette.border },
   first: { borderTopWidth: 1 },
 }));

@@ -54,7 +54,7 @@ export function useArrivals(editor: Editor, opened: Transaction): Arrivals {
     },
     async write(save) {
       isWriting.current = true;
-      isWriting.current = Boolean(await save());
+      isWriting.current = await editor.finish(save);
       return isWriting.current;
     },
   };

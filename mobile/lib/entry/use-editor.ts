@@ -9,7 +9,7 @@ import {
   portionIn,
   type PortionValues,
 } from "@tracker/core/entry/values";
-import { useCallback, useMemo, useSyncExternalStore } from "react";
+import { useCallback, useMemo, useState, useSyncExternalStore } from "react";
 import { type FieldPath, useFieldArray, useForm, type UseFormReturn, useWatch } from "react-hook-form";
 import { useToday } from "../hooks/use-today";
 import { useFormat } from "../i18n/format";
@@ -25,6 +25,8 @@ export interface Editor {
   readonly partKeys: readonly string[];
   update(change: (values: EntryValues, context: EntryContext) => EntryValues): void;
   edit(at: At, change: Partial<PortionValues>): void;
+  /** Runs the save that ends the form, without drawing the form again for the books that the save changes. */
+  finish(save: () => Promise<unknown>): Promise<boolean>;
 }
 
 export function useEntryContext(): EntryContext {
@@ -37,7 +39,9 @@ export function useEntryContext(): EntryContext {
 export const fieldAt = <Name extends keyof PortionValues>(at: At, name: Name) =>
   at === null ? name : (`parts.${at}.${name}` as const);
 
-export function useEditor(initial: EntryValues, context: EntryContext): Editor {
+export function useEditor(initial: EntryValues, latest: EntryContext): Editor {
+  const [held, hold] = useState<EntryContext | null>(null);
+  const context = held ?? latest;
   const form = useForm<EntryValues, unknown, Entry>({
     defaultValues: initial,
     resolver: zodResolver(entrySchema(context)),
@@ -61,7 +65,13 @@ export function useEditor(initial: EntryValues, context: EntryContext): Editor {
       if (form.formState.isSubmitted) void form.trigger();
     };
     const edit: Editor["edit"] = (at, change) => update((values) => editAt(values, at, change, context));
-    return { form, context, partKeys: fields.map(({ id }) => id), update, edit };
+    const finish: Editor["finish"] = async (save) => {
+      hold(context);
+      const isSaved = Boolean(await save());
+      if (!isSaved) hold(null);
+      return isSaved;
+    };
+    return { form, context, partKeys: fields.map(({ id }) => id), update, edit, finish };
   }, [form, context, fields, replace]);
 }
 
