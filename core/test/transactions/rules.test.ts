@@ -1,8 +1,9 @@
 import { previewBooks } from "@tracker/core/books/preview";
 import { sortOnArrival } from "@tracker/core/transactions/arrival";
+import { ruleForm, ruleFormValues, ruleTaxChoices } from "@tracker/core/transactions/rule-form";
 import { othersLike, ruleFrom, saveRule, sortAlike } from "@tracker/core/transactions/rules";
 import { PERSONAL } from "@tracker/core/transactions/sorting";
-import { aBusiness, anAccount, booksWith } from "../support/records";
+import { aBusiness, anAccount, booksWith, TODAY } from "../support/records";
 import { after, fromBank, ONTARIO } from "./support";
 
 const FUEL = {
@@ -100,5 +101,25 @@ describe("the same for a merchant's other transactions", () => {
     const ruled = withRule(FUEL);
     const { rules } = previewBooks(ruled, saveRule(ruled, ruleFrom(ruled, other, PERSONAL)));
     expect(rules).toMatchObject([{ classification: "personal", merchantName: "Petro-Canada" }]);
+  });
+});
+
+describe("a rule's form", () => {
+  const books = withRule({ ...FUEL, taxChoice: { ...ONTARIO, province: "BC", both: true } });
+  const [rule] = books.rules;
+  const read = (typed) =>
+    ruleForm(ruleTaxChoices(books, rule, TODAY), ".").safeParse({ ...ruleFormValues(rule), ...typed });
+
+  test("keeps another province's rate through an edit", () => {
+    expect(read({ businessUsePct: "50 %" }).data).toEqual({ ...FUEL, businessUsePct: 50, taxChoice: rule.taxChoice });
+  });
+
+  test("needs a category and a whole share, unless it is Personal", () => {
+    const typed = { categoryId: null, businessUsePct: "12.5" };
+    expect(read(typed).error.issues.map(({ message }) => message)).toEqual([
+      "is_not_a_whole_percentage",
+      "must_be_chosen",
+    ]);
+    expect(read({ ...typed, classification: "personal" }).data).toEqual(PERSONAL);
   });
 });

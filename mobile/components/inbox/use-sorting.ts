@@ -69,8 +69,8 @@ export function useSorting({ saveStep, announce, dismiss }: Steps) {
   /** Without a category, the sheet was closed and the transaction stays Business and Uncategorized. */
   async function finish(categoryId: string | null, tick: TaxTick | null) {
     if (!picking) return;
-    picking.close();
     const swipe = await picking.swiped;
+    picking.close();
     const [books, now] = [currentBooks(), liveRow(picking.row.id)];
     const title = titleOf(picking.row);
     if (!swipe) return;

@@ -9,6 +9,8 @@ import { OrderedCell } from "./OrderedCell";
 
 /** FlashList lays out every item that it is given, so it gets them a page at a time. */
 const PAGE = 100;
+// A browser draws rows at a higher cost, and would take any scroll for a drag that closes the keyboard.
+const BY_PLATFORM = Platform.OS === "web" ? { drawDistance: 100 } : ({ keyboardDismissMode: "on-drag" } as const);
 const STAY_AT_OFFSET = { disabled: true };
 
 interface Props<Item> extends Omit<FlashListProps<Item>, "data"> {
@@ -31,7 +33,7 @@ function PagedList<Item>({ firstItems, isHeld, ...passed }: Props<Item>) {
       onEndReachedThreshold={2}
       CellRendererComponent={OrderedCell}
       maintainVisibleContentPosition={STAY_AT_OFFSET}
-      keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
+      {...BY_PLATFORM}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.contents}
     />

@@ -3,30 +3,28 @@ import type { TransactionsQuery } from "@tracker/core/transactions/query";
 import { searchTexts } from "@tracker/core/transactions/search";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { NothingHere } from "@/components/ui/NothingHere";
-import { SearchField } from "@/components/ui/SearchField";
+import { useCategoryNames } from "@/lib/categories/use-category-names";
 import { useToday } from "@/lib/hooks/use-today";
 import { openImport, openNewTransaction } from "@/lib/navigation/destinations";
 import { useBooks } from "@/lib/store/books";
-import { SPACE } from "@/lib/theme/tokens";
 import { useMatches } from "@/lib/transactions/use-matches";
 import { useWarmUp } from "@/lib/transactions/use-month-by-month";
 import { useSelection } from "@/lib/transactions/use-selection";
-import { categoryName } from "@/lib/transactions/wording";
 import { Filters } from "./Filters";
 import { ListScreen } from "./ListScreen";
 import { MatchList } from "./MatchList";
 import { MatchTotals } from "./MatchTotals";
 import { AboveRows } from "./RowList";
+import { SearchBar } from "./SearchBar";
 import { useSteps } from "./use-steps";
 
 const EVERYTHING: TransactionsQuery = {};
 
 export function TransactionsScreen() {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const books = useBooks();
   const today = useToday();
   const { business, accounts, categories, transactionsByMonth } = books;
@@ -34,9 +32,10 @@ export function TransactionsScreen() {
   const [text, setText] = useState("");
   const [timesCleared, setTimesCleared] = useState(0);
 
+  const nameOf = useCategoryNames();
   const categoryNames = useMemo(
-    () => new Map([...categoriesById(categories)].map(([id, category]) => [id, categoryName(category)])),
-    [categories, i18n.language],
+    () => new Map([...categoriesById(categories).keys()].map((id) => [id, nameOf(id)])),
+    [categories, nameOf],
   );
   const search = useMemo(() => ({ text, categoryNames }), [text, categoryNames]);
   const matches = useMatches(books, query, search);
@@ -95,27 +94,14 @@ export function TransactionsScreen() {
       steps={steps}
     >
       {hasAny && (
-        <View style={styles.tools}>
-          <View style={styles.search}>
-            <SearchField
-              label={t("transactions.search")}
-              placeholder={t("transactions.searchHint")}
-              value={text}
-              onChangeText={setText}
-            />
-          </View>
+        <SearchBar key={timesCleared} onSearch={setText}>
           {isNarrowed && (
             <IconButton label={t("transactions.filters.reset")} icon="funnel" tone="goldText" onPress={clear} />
           )}
           <IconButton label={t("transactions.import")} icon="download-outline" tone="icon" onPress={openImport} />
-        </View>
+        </SearchBar>
       )}
       <MatchList books={books} matches={matches} selection={selection} header={header} empty={empty} />
     </ListScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  tools: { flexDirection: "row", alignItems: "center", paddingLeft: SPACE.lg, paddingRight: 6, paddingTop: SPACE.md },
-  search: { flex: 1, marginRight: SPACE.xs },
-});

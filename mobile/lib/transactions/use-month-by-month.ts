@@ -5,7 +5,7 @@ type Months = Books["transactionsByMonth"];
 type Work<Result> = (month: MonthOfTransactions) => Result;
 
 /** Work stops for the screen after this long, which leaves most of a tap's 100 ms for drawing. */
-const SLICE_MS = 12;
+const SLICE_MS = 24;
 /** Drawing each slice would take longer than the work, so unfinished results show only this often. */
 const SHOW_EVERY_MS = 200;
 
