@@ -1,7 +1,7 @@
 import { taxYearOf } from "@tracker/core/calendar/fiscal-year";
 import type { Books } from "@tracker/core/books/books";
 import type { UseKind } from "@tracker/core/records/use-record";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Waiting } from "@/components/ui/NothingHere";
 import { Screen } from "@/components/ui/Screen";
@@ -18,15 +18,20 @@ function likelyKind({ useRecords }: Books): UseKind {
 }
 
 export function HomeVehicleScreen() {
+  const { kind, year } = useAddress();
+  return <HomeAndVehicle kind={kind} year={year} />;
+}
+
+// The route draws again at every move between screens, even while it lies under the logbook.
+const HomeAndVehicle = memo(function HomeAndVehicle({ kind, year }: { kind?: UseKind; year?: number }) {
   const { t } = useTranslation();
   const books = useBooks();
   const isComplete = useBooksStatus(({ complete }) => complete);
   const today = useToday();
-  const address = useAddress();
   const drafts = useDrafts(books);
   const [turn, setTurn] = useState<Turn>(() => ({
-    kind: address.kind ?? likelyKind(books),
-    taxYear: address.year ?? taxYearOf(today, books.business.fiscalYearStart),
+    kind: kind ?? likelyKind(books),
+    taxYear: year ?? taxYearOf(today, books.business.fiscalYearStart),
   }));
   useLeaveGuard(drafts.unsaved.length > 0);
 
@@ -39,4 +44,4 @@ export function HomeVehicleScreen() {
     );
   }
   return <RecordPage books={books} drafts={drafts} records={records} shown={shown} onTurn={setTurn} />;
-}
+});

@@ -1,6 +1,7 @@
 import type { Books } from "@tracker/core/books/books";
 import { sumOf } from "@tracker/core/deductions/amounts";
 import { homeWorksheet } from "@tracker/core/deductions/year-end";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Workings } from "@/components/ui/Workings";
 import { recordName, shareText } from "@/lib/home-vehicle/wording";
@@ -8,7 +9,7 @@ import { useFormat } from "@/lib/i18n/format";
 import { CostsFootnote, Footnote, useCostRow, useLineOf, YearSection } from "./worksheet-parts";
 
 /** T2125 Part 7, for all of the year's homes together. */
-export function HomeWorkings({ books, taxYear }: { books: Books; taxYear: number }) {
+export const HomeWorkings = memo(function HomeWorkings({ books, taxYear }: { books: Books; taxYear: number }) {
   const { t } = useTranslation();
   const format = useFormat();
   const costRow = useCostRow(books, taxYear);
@@ -66,4 +67,4 @@ export function HomeWorkings({ books, taxYear }: { books: Books; taxYear: number
       {costs.length > 0 && <CostsFootnote books={books} />}
     </YearSection>
   );
-}
+});

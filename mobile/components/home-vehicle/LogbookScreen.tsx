@@ -1,7 +1,7 @@
 import { type Logbook, logbookCsv, logbookOf } from "@tracker/core/business-use/logbook";
 import type { VehiclePlace } from "@tracker/core/business-use/trip-form";
 import { Redirect } from "expo-router";
-import { useCallback } from "react";
+import { memo, useCallback, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { RowList } from "@/components/transactions/RowList";
 import { Button } from "@/components/ui/Button";
@@ -19,6 +19,8 @@ import { LogbookSummary } from "./LogbookSummary";
 
 type Row = Logbook["rows"][number];
 
+const NO_ROWS: readonly Row[] = [];
+
 const keyOf = (row: Row) => ("month" in row ? row.month : row.id);
 const typeOf = (row: Row) => ("month" in row ? "month" : "trip");
 
@@ -27,7 +29,7 @@ export function LogbookScreen() {
   return vehicle ? <VehicleLogbook vehicle={vehicle} /> : <Redirect href="/home-vehicle?kind=vehicle" />;
 }
 
-function VehicleLogbook({ vehicle }: { vehicle: VehiclePlace }) {
+const VehicleLogbook = memo(function VehicleLogbook({ vehicle }: { vehicle: VehiclePlace }) {
   const { t } = useTranslation();
   const books = useBooks();
   const isComplete = useBooksStatus(({ complete }) => complete);
@@ -44,7 +46,9 @@ function VehicleLogbook({ vehicle }: { vehicle: VehiclePlace }) {
     }
   }
 
-  const firstRows = useCallback((count: number) => logbook.rows.slice(0, count), [logbook]);
+  // The total shows first, and the trips a frame later.
+  const rows = useDeferredValue(logbook.rows, NO_ROWS);
+  const firstRows = useCallback((count: number) => rows.slice(0, count), [rows]);
   const renderRow = useCallback(
     ({ item }: { item: Row }) =>
       "month" in item ? <MonthRow total={item} /> : <TripRow vehicle={vehicle} trip={item} />,
@@ -68,11 +72,13 @@ function VehicleLogbook({ vehicle }: { vehicle: VehiclePlace }) {
           renderItem={renderRow}
           ListHeaderComponent={<LogbookSummary books={books} vehicle={vehicle} logbook={logbook} />}
           ListEmptyComponent={
-            <NothingHere
-              icon="car-outline"
-              title={t("homeVehicle.logbook.empty")}
-              text={t("homeVehicle.logbook.emptyDetail")}
-            />
+            logbook.trips.length > 0 ? null : (
+              <NothingHere
+                icon="car-outline"
+                title={t("homeVehicle.logbook.empty")}
+                text={t("homeVehicle.logbook.emptyDetail")}
+              />
+            )
           }
         />
       ) : (
@@ -80,4 +86,4 @@ function VehicleLogbook({ vehicle }: { vehicle: VehiclePlace }) {
       )}
     </Screen>
   );
-}
+});

@@ -1,5 +1,6 @@
 import type { Books } from "@tracker/core/books/books";
 import type { RecordAnswers } from "@tracker/core/business-use/record-answers";
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { FiledPeriodNotice } from "@/components/taxes/FiledPeriodNotice";
@@ -33,6 +34,8 @@ export function RecordPage({ books, drafts, records, shown, onTurn }: Props) {
   const { t } = useTranslation();
   const editor = useRecordEditor(books, drafts, shown);
   const { place, saved, isDirty, preview } = editor;
+  // A keystroke shows in its field and the headline first, and the worksheet follows a frame later.
+  const worked = useDeferredValue(preview);
   const isAnother = !saved && records.some((record) => record.saved);
 
   async function saveRecord(more?: Partial<RecordAnswers>): Promise<boolean> {
@@ -91,9 +94,9 @@ export function RecordPage({ books, drafts, records, shown, onTurn }: Props) {
         right={
           <>
             {place.kind === "home" ? (
-              <HomeWorkings books={preview} taxYear={place.taxYear} />
+              <HomeWorkings books={worked} taxYear={place.taxYear} />
             ) : (
-              <VehicleWorkings books={preview} place={place} />
+              <VehicleWorkings books={worked} place={place} />
             )}
             {saved && <AddOrDelete editor={editor} saved={saved} drafts={drafts} onTurn={onTurn} />}
           </>

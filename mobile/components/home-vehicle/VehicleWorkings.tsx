@@ -2,6 +2,7 @@ import type { Books } from "@tracker/core/books/books";
 import type { RecordPlace } from "@tracker/core/business-use/records";
 import type { CategoryTotal } from "@tracker/core/deductions/category-totals";
 import { vehicleWorksheet } from "@tracker/core/deductions/vehicle-worksheet";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Workings } from "@/components/ui/Workings";
 import { recordName, shareText } from "@/lib/home-vehicle/wording";
@@ -10,7 +11,13 @@ import { LimitWorkings } from "./LimitWorkings";
 import { CostsFootnote, Footnote, useCostRow, useLineOf, YearSection } from "./worksheet-parts";
 
 /** T2125 Chart A for one vehicle, then the form's line where more than that vehicle goes into it. */
-export function VehicleWorkings({ books, place: { id, taxYear } }: { books: Books; place: RecordPlace }) {
+export const VehicleWorkings = memo(function VehicleWorkings({
+  books,
+  place: { id, taxYear },
+}: {
+  books: Books;
+  place: RecordPlace;
+}) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const costRow = useCostRow(books, taxYear);
@@ -71,4 +78,4 @@ export function VehicleWorkings({ books, place: { id, taxYear } }: { books: Book
       )}
     </>
   );
-}
+});

@@ -9,7 +9,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Tappable } from "@/components/ui/Tappable";
 import { openTrip } from "@/lib/home-vehicle/addresses";
 import { kmText, tripsText } from "@/lib/home-vehicle/wording";
-import { useFormat } from "@/lib/i18n/format";
+import { currentFormat, useFormat } from "@/lib/i18n/format";
 import { themedStyles } from "@/lib/theme/styles";
 import { SPACE } from "@/lib/theme/tokens";
 
@@ -25,9 +25,8 @@ export const MonthRow = memo(function MonthRow({ total }: { total: MonthTotal })
 export const TripRow = memo(function TripRow({ vehicle, trip }: { vehicle: VehiclePlace; trip: Trip }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const format = useFormat();
   // The month's heading above it gives the year.
-  const day = format.shortDay(trip.date, trip.date);
+  const day = currentFormat().shortDay(trip.date, trip.date);
   const detail = `${day} · ${trip.purpose}${trip.roundTrip ? ` · ${t("homeVehicle.trip.roundTrip")}` : ""}`;
   const km = kmText(trip.km);
   return (
