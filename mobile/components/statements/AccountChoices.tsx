@@ -3,20 +3,19 @@ import { useTranslation } from "react-i18next";
 import { SelectField } from "@/components/ui/SelectField";
 import { type ImportDraft, newAccountName } from "@/lib/banks/use-import-draft";
 import { useBooks } from "@/lib/store/books";
+import { accountLabel } from "@/lib/transactions/wording";
 
 const NEW_ACCOUNT = "(new)";
-
-const withMask = (name: string, mask: string) => (mask ? `${name} ··${mask}` : name);
 
 /** One field for each account in the file. */
 export function AccountChoices({ draft: { plan, sendTo } }: { draft: ImportDraft }) {
   const { t } = useTranslation();
   const existing = openAccounts(useBooks().accounts).map(({ id, name, mask }) => ({
     value: id,
-    label: withMask(name, mask),
+    label: accountLabel({ name, mask }),
   }));
   return plan.accounts.map(({ source, account, isNew }) => {
-    const name = withMask(newAccountName(plan.statement.institution, source), source.mask);
+    const name = accountLabel({ name: newAccountName(plan.statement.institution, source), mask: source.mask });
     return (
       <SelectField
         key={source.key}
