@@ -13,13 +13,13 @@ import {
   TODAY,
   working,
 } from "./support";
-import { chooseCategory, fillIn, saveEntry, storedRecords } from "./support/entry";
+import { chooseCategory, fillIn, openAddForm, openEditForm, saveEntry, storedRecords } from "./support/entry";
 
 const AMOUNT = "Amount, tax included";
 
 test("an expense of $113 in Office takes its $13 of HST in one tap", async ({ page, openBooks, server }) => {
   const { token } = await openBooks();
-  await page.goto("/transaction/new");
+  await openAddForm(page);
   await fillIn(page, { [AMOUNT]: "113", Description: "Printer paper" });
   await chooseCategory(page, "Office");
   await expectAccessible(page);
@@ -38,7 +38,7 @@ test("an expense of $113 in Office takes its $13 of HST in one tap", async ({ pa
 
 test("a meal of $80 with the tax left blank deducts $40", async ({ page, openBooks, server }) => {
   const { token } = await openBooks();
-  await page.goto("/transaction/new");
+  await openAddForm(page);
   await fillIn(page, { [AMOUNT]: "80", Description: "Client lunch" });
   await chooseCategory(page, "Meals and entertainment");
   await expect(working(page, "Deductible: $40.00")).toBeVisible();
@@ -48,7 +48,7 @@ test("a meal of $80 with the tax left blank deducts $40", async ({ page, openBoo
 
 test("an accepted suggestion follows the amount, and a typed figure stays", async ({ page, openBooks }) => {
   await openBooks({ business: aBusiness({ province: "QC" }) });
-  await page.goto("/transaction/new");
+  await openAddForm(page);
   await fillIn(page, { [AMOUNT]: "114.98" });
   await button(page, "Includes $5.00 + $9.98 GST 5% + QST 9.975%").click();
   await fillIn(page, { [AMOUNT]: "229.95" });
@@ -67,7 +67,7 @@ test("an accepted suggestion follows the amount, and a typed figure stays", asyn
 
 test("no tax is suggested to someone who is not registered", async ({ page, openBooks }) => {
   await openBooks({ business: aBusiness({ salesTaxRegistered: false }) });
-  await page.goto("/transaction/new");
+  await openAddForm(page);
   await fillIn(page, { [AMOUNT]: "113", "GST/HST": "" });
   await chooseCategory(page, "Office");
   await expect(working(page, "Deductible: $113.00")).toBeVisible();
@@ -76,7 +76,7 @@ test("no tax is suggested to someone who is not registered", async ({ page, open
 
 test("bad input is named at its field, and nothing typed is lost", async ({ page, openBooks, server }) => {
   const { token } = await openBooks();
-  await page.goto("/transaction/new");
+  await openAddForm(page);
   await fillIn(page, { [AMOUNT]: "10,000,000.01", Date: "2027-01-07", "Business use": "120", Note: "Keep me" });
   await button(page, "Save").click();
   await expect(page.getByRole("alert")).toHaveText([
@@ -97,7 +97,7 @@ test("a past description completes, and brings its sorting", async ({ page, open
   const taxChoice = { kind: "rate", province: "ON", both: false };
   const bill = { description: "Rogers", categoryId: "telephone-utilities", businessUsePct: 60, taxChoice };
   await openBooks({ transactions: [aTransaction(bill)] });
-  await page.goto("/transaction/new");
+  await openAddForm(page);
   await fillIn(page, { [AMOUNT]: "56.50", Description: "rog" });
   await button(page, /^Rogers, .*60%/).click();
   await expect(field(page, "Description")).toHaveValue("Rogers");
@@ -107,7 +107,7 @@ test("a past description completes, and brings its sorting", async ({ page, open
 
 test("Save and add another keeps the date, and warns of the same amount", async ({ page, openBooks, server }) => {
   const { token } = await openBooks();
-  await page.goto("/transaction/new");
+  await openAddForm(page);
   await fillIn(page, { [AMOUNT]: "4.25", Date: "2026-12-30", Description: "Parking" });
   await button(page, "Save and add another").click();
   await expect(field(page, AMOUNT)).toHaveValue("");
@@ -123,7 +123,7 @@ test("Save and add another keeps the date, and warns of the same amount", async 
 test("a duplicate is a new transaction of today, with no tie to the bank", async ({ page, openBooks, server }) => {
   const original = aTransaction({ externalId: "bank-1", origin: "linked", gstHstCents: 1300 });
   const { token } = await openBooks({ transactions: [original] });
-  await page.goto(`/transaction/${original.id}`);
+  await openEditForm(page);
   await button(page, "Duplicate").click();
   await expect(field(page, "Date")).toHaveValue(TODAY);
   await saveEntry(page);
@@ -134,7 +134,7 @@ test("a duplicate is a new transaction of today, with no tie to the bank", async
 
 test.describe("a vehicle's costs", () => {
   async function startVehicleCost(page) {
-    await page.goto("/transaction/new");
+    await openAddForm(page);
     await fillIn(page, { [AMOUNT]: "100", Date: "2026-03-10" });
     await chooseCategory(page, "Vehicle");
   }
@@ -172,13 +172,16 @@ test.describe("a vehicle's costs", () => {
 });
 
 test("capital and not-counted categories say what they do", async ({ page, openBooks }) => {
-  const rows = ["equipment", "transfer"].map((categoryId) => aTransaction({ categoryId, gstHstCents: 1300 }));
+  const rows = ["equipment", "transfer"].map((categoryId) =>
+    aTransaction({ categoryId, description: categoryId, gstHstCents: 1300 }),
+  );
   await openBooks({ transactions: rows });
-  await page.goto(`/transaction/${rows[0].id}`);
+  await openEditForm(page, "equipment");
   await expect(working(page, "Input tax credit: $13.00")).toBeVisible();
   await expect(working(page, "Deductible: $0.00")).toBeVisible();
   await expect(text(page, /capital cost allowance/)).toBeVisible();
-  await page.goto(`/transaction/${rows[1].id}`);
+  await button(page, "Back").click();
+  await openEditForm(page, "transfer");
   await expect(text(page, /neither income nor an expense/)).toBeVisible();
   await expect(field(page, "GST/HST")).toHaveCount(0);
 });

@@ -1,5 +1,5 @@
 import { aTransaction, button, expect, expectAccessible, field, goTo, test, text, TODAY } from "./support";
-import { storedRecords } from "./support/entry";
+import { openEditForm, storedRecords } from "./support/entry";
 
 const paper = aTransaction({ gstHstCents: 1300 });
 
@@ -11,7 +11,7 @@ async function deletePaper(page) {
 
 test("deleting asks first, and can be undone", async ({ page, openBooks, server }) => {
   const { token } = await openBooks({ transactions: [paper] });
-  await page.goto(`/transaction/${paper.id}`);
+  await openEditForm(page);
   await button(page, "Delete").click();
   await button(page, "Cancel").click();
   await expect(field(page, "Description")).toHaveValue("Paper");
@@ -27,8 +27,7 @@ test("a deleted transaction leaves the list and the report", async ({ page, open
   await openBooks({ transactions: rows });
   await goTo(page, "Reports");
   await expect(text(page, "$107.00").first()).toBeVisible();
-  await goTo(page, "Transactions");
-  await button(page, /^Paper, /).click();
+  await openEditForm(page);
   await deletePaper(page);
   await expect(button(page, /^(Paper|Pens), /)).toHaveText([/Pens/]);
   await goTo(page, "Reports");
@@ -38,13 +37,15 @@ test("a deleted transaction leaves the list and the report", async ({ page, open
 
 test("Recently deleted restores on another device", async ({ page, openBooks, anotherDevice, server }) => {
   const { email, token } = await openBooks({ transactions: [paper] });
-  await page.goto(`/transaction/${paper.id}`);
+  await openEditForm(page);
   await deletePaper(page);
   await expect.poll(() => storedRecords(server, token)).toEqual([]);
+  await page.goto(`/transaction/${paper.id}`);
+  await expect(text(page, "This transaction is not in your books")).toBeVisible();
 
   const other = await anotherDevice(email);
-  await other.goto(`/transaction/${paper.id}`);
-  await button(other, "Recently deleted").click();
+  await goTo(other, "More");
+  await button(other, /^Recently deleted/).click();
   await expect(text(other, "30 days left")).toBeVisible();
   await expectAccessible(other);
   await button(other, "Restore Paper").click();

@@ -14,15 +14,14 @@ import {
   text,
   working,
 } from "./support";
-import { chooseCategory, fillIn, saveEntry, storedRecords } from "./support/entry";
+import { chooseCategory, fillIn, openEditForm, saveEntry, storedRecords } from "./support/entry";
 
 const AMOUNT = "Amount, tax included";
 const paper = aTransaction({ gstHstCents: 1300 });
-const FORM = `/transaction/${paper.id}`;
 
 test("any field can be changed offline, and reaches the server later", async ({ page, context, openBooks, server }) => {
   const { token } = await openBooks({ transactions: [{ ...paper, ruleId: "rule-1", fromANewerPhone: true }] });
-  await page.goto(FORM);
+  await openEditForm(page);
   await expect(text(page, "Sorted by one of your rules.")).toBeVisible();
   await expectAccessible(page);
   await context.setOffline(true);
@@ -38,7 +37,7 @@ test("any field can be changed offline, and reaches the server later", async ({ 
 
 test("money in under an expense category is a refund", async ({ page, openBooks }) => {
   await openBooks({ transactions: [paper] });
-  await page.goto(FORM);
+  await openEditForm(page);
   await choice(page, "Income").click();
   await expect(text(page, /^Refund$/)).toBeVisible();
   await expect(working(page, "Input tax credit: −$13.00")).toBeVisible();
@@ -50,7 +49,7 @@ test("a change in a filed period says by how much the return would be off", asyn
   const period = filingPeriods(books, TODAY).find(({ start }) => start === "2026-10-01");
   const [{ record }]: any = setFiled(books, period, paper.updatedAt);
   await openBooks({ transactions: [paper], taxPeriods: [{ ...record, updatedAt: paper.updatedAt }] });
-  await page.goto(FORM);
+  await openEditForm(page);
   await fillIn(page, { "GST/HST": "10" });
   await expect(text(page, /Oct – Dec 2026.*\$3\.00/)).toBeVisible();
   await button(page, "Delete").click();
@@ -59,7 +58,7 @@ test("a change in a filed period says by how much the return would be off", asyn
 
 test("leaving with unsaved changes asks first", async ({ page, openBooks }) => {
   await openBooks({ transactions: [paper] });
-  await page.goto(FORM);
+  await openEditForm(page);
   await fillIn(page, { Note: "Half a thought" });
   await button(page, "Back").click();
   await button(page, "Keep editing").click();
@@ -71,8 +70,7 @@ test("leaving with unsaved changes asks first", async ({ page, openBooks }) => {
 
 test("the browser's Back asks too, and a double tap on Save goes back only once", async ({ page, openBooks }) => {
   await openBooks({ transactions: [paper] });
-  await goTo(page, "Transactions");
-  await button(page, /^Paper, /).click();
+  await openEditForm(page);
   await fillIn(page, { Description: "Toner" });
   await page.evaluate("history.back()");
   await button(page, "Keep editing").click();
@@ -80,6 +78,13 @@ test("the browser's Back asks too, and a double tap on Save goes back only once"
   await button(page, "Save").evaluate((save: HTMLElement) => [save.click(), save.click()]);
   await expect(button(page, /^Toner, /)).toBeVisible();
   await expect(page.getByRole("heading", { level: 1 })).toHaveText("Transactions");
+
+  await button(page, /^Toner, /).click();
+  await fillIn(page, { Description: "Ink" });
+  await page.evaluate("history.back()");
+  await button(page, "Discard").click();
+  await expect(button(page, /^Toner, /)).toBeVisible();
+  await expect(page).toHaveURL(/\/transactions$/);
 });
 
 test.describe("on a wide screen", () => {
@@ -87,8 +92,7 @@ test.describe("on a wide screen", () => {
 
   test("the sidebar does not lose what was typed", async ({ page, openBooks }) => {
     await openBooks({ transactions: [paper] });
-    await goTo(page, "Transactions");
-    await button(page, /^Paper, /).click();
+    await openEditForm(page);
     await fillIn(page, { Note: "Half a thought" });
     for (const place of ["Reports", "Settings"]) {
       await goTo(page, place);
@@ -104,7 +108,7 @@ test.describe("while the form is open, another device", () => {
 
   test("changes another field, and both changes are saved", async ({ page, openBooks, server }) => {
     const { token } = await openBooks({ transactions: [paper] });
-    await page.goto(FORM);
+    await openEditForm(page);
     await fillIn(page, { Note: "Typed here" });
     await changedThere(server, token, { amountCents: 22600 });
     await expect(text(page, "Updated from another device: amount.")).toBeVisible();
@@ -115,7 +119,7 @@ test.describe("while the form is open, another device", () => {
 
   test("changes the same field, and Save asks which to keep", async ({ page, openBooks, server }) => {
     const { token } = await openBooks({ transactions: [paper] });
-    await page.goto(FORM);
+    await openEditForm(page);
     await fillIn(page, { [AMOUNT]: "50", Note: "Typed here" });
     await changedThere(server, token, { amountCents: 22600 });
     await expect(text(page, /Another device also changed: amount \(\$226\.00\)/)).toBeVisible();
@@ -129,10 +133,10 @@ test.describe("while the form is open, another device", () => {
 
   test("deletes it, and saving brings it back", async ({ page, openBooks, anotherDevice, server }) => {
     const { email, token } = await openBooks({ transactions: [paper] });
-    await page.goto(FORM);
+    await openEditForm(page);
     await fillIn(page, { Note: "Typed here" });
     const other = await anotherDevice(email);
-    await other.goto(FORM);
+    await openEditForm(other);
     await button(other, "Delete").click();
     await button(other.getByRole("dialog"), "Delete").click();
     await expect(text(page, /was deleted on another device/)).toBeVisible();

@@ -1,5 +1,5 @@
-import { aTransaction, button, expect, expectAccessible, field, test, text } from "./support";
-import { chooseCategory, fillIn, saveEntry, storedRecords } from "./support/entry";
+import { aTransaction, button, expect, expectAccessible, field, goTo, test, text } from "./support";
+import { chooseCategory, fillIn, openAddForm, saveEntry, storedRecords } from "./support/entry";
 
 const AMOUNT = "Amount, tax included";
 const datesOf = async (server, token) => (await storedRecords(server, token)).map(({ date }) => date);
@@ -10,7 +10,7 @@ test("a repeat fills past months, takes a new amount, and keeps them when stoppe
   server,
 }) => {
   const { token } = await openBooks();
-  await page.goto("/transaction/new");
+  await openAddForm(page);
   await fillIn(page, { [AMOUNT]: "1130", Date: "2026-10-31", Description: "Studio rent" });
   await chooseCategory(page, "Rent");
   await button(page, /^Includes \$130\.00/).click();
@@ -19,7 +19,8 @@ test("a repeat fills past months, takes a new amount, and keeps them when stoppe
   await saveEntry(page);
   await expect.poll(() => datesOf(server, token)).toEqual(["2026-10-31", "2026-11-30", "2026-12-31"]);
 
-  await page.goto("/repeats");
+  await goTo(page, "More");
+  await button(page, /^Monthly repeats/).click();
   await button(page, /^Studio rent/).click();
   await fillIn(page, { [AMOUNT]: "2260" });
   await expect(field(page, "GST/HST")).toHaveValue("260.00");
@@ -44,8 +45,8 @@ test("two devices make each month once, and a deleted one stays away", async ({
   const { email, token } = await openBooks({ repeats: [{ ...bill, firstDate: "2026-11-06" }] });
   await expect.poll(() => datesOf(server, token)).toEqual(["2026-12-06", "2027-01-06"]);
 
-  const [december] = await storedRecords(server, token);
-  await page.goto(`/transaction/${december.id}`);
+  await goTo(page, "Transactions");
+  await button(page, /^Phone, .*Dec 6/).click();
   await button(page, "Delete").click();
   await button(page.getByRole("dialog"), "Delete").click();
   await expect.poll(() => datesOf(server, token)).toEqual(["2027-01-06"]);

@@ -1,5 +1,5 @@
 import { aTransaction, button, choice, expect, expectAccessible, field, test, text, working } from "./support";
-import { chooseCategory, fillIn, saveEntry, storedRecords } from "./support/entry";
+import { chooseCategory, fillIn, openEditForm, saveEntry, storedRecords } from "./support/entry";
 
 const AMOUNT = "Amount, tax included";
 const part = (page, number) => page.getByRole("group", { name: `Part ${number}`, exact: true });
@@ -12,7 +12,7 @@ test("a payout is split into a commission and a fee that runs the other way", as
     categoryId: null,
   });
   const { token } = await openBooks({ transactions: [payout] });
-  await page.goto(`/transaction/${payout.id}`);
+  await openEditForm(page);
   await button(page, "Split").click();
   await fillIn(part(page, 1), { [AMOUNT]: "11,300" });
   await chooseCategory(page, "Commissions", part(page, 1));
@@ -42,7 +42,7 @@ test("parts that do not add up are not saved, and removing parts makes it whole"
 }) => {
   const bill = aTransaction({ amountCents: 20000 });
   const { token } = await openBooks({ transactions: [bill] });
-  await page.goto(`/transaction/${bill.id}`);
+  await openEditForm(page);
   await button(page, "Split").click();
   await fillIn(part(page, 1), { [AMOUNT]: "56.50" });
   await fillIn(part(page, 2), { [AMOUNT]: "100" });

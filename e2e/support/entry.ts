@@ -1,5 +1,14 @@
 import { expect, type Locator, type Page } from "@playwright/test";
-import { button, field } from "../../scripts/support/browser-actions";
+import { button, field, goTo } from "../../scripts/support/browser-actions";
+
+export const openAddForm = (page: Page) => button(page, "Add transaction").click();
+
+export async function openEditForm(page: Page, description = "Paper") {
+  await goTo(page, "Transactions");
+  await button(page, new RegExp(`^${description}, `))
+    .first()
+    .click();
+}
 
 /** Fills fields by their labels, in order. */
 export async function fillIn(scope: Page | Locator, values: Record<string, string>) {
