@@ -18,7 +18,6 @@ import { HeaderAction } from "../ui/HeaderAction";
 import { NothingHere, Waiting } from "../ui/NothingHere";
 import { save } from "../ui/save";
 import { Screen } from "../ui/Screen";
-import { useBrowserBackGuard } from "../ui/use-browser-back-guard";
 import { useLeaveGuard } from "../ui/use-leave-guard";
 import { ArrivalNotices, mayOverwrite } from "./ArrivalNotices";
 import { EntryPage } from "./EntryPage";
@@ -59,9 +58,7 @@ function EditEntryForm({ opened }: { opened: Transaction }) {
   const { saved } = arrivals;
   const isChanged = (values: EntryValues) =>
     hasChanges(values, valuesOf(saved, format.decimalMark), format.decimalMark);
-  const isUnsaved = useIsTrueOfValues(editor, isChanged);
-  const leave = useLeaveGuard(isUnsaved);
-  useBrowserBackGuard(isUnsaved);
+  const leave = useLeaveGuard(useIsTrueOfValues(editor, isChanged));
 
   const submit = editor.form.handleSubmit(async (entry) => {
     const values = editor.form.getValues();

@@ -1,7 +1,7 @@
 import { mayRepeat } from "@tracker/core/entry/changes";
 import { startSplit } from "@tracker/core/entry/splits";
 import type { Transaction } from "@tracker/core/records/transaction";
-import { memo, useDeferredValue } from "react";
+import { memo, type ReactNode, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { type Editor, useValues } from "@/lib/entry/use-editor";
 import { Button } from "../ui/Button";
@@ -25,8 +25,6 @@ interface Props {
 export const EntryFields = memo(function EntryFields({ editor, id, saved }: Props) {
   const { t } = useTranslation();
   const isSplit = editor.partKeys.length > 0;
-  // On a phone the workings start out of view, so the fields are drawn first.
-  const hasDrawn = useDeferredValue(true, false);
   const splitButton = <Button kind="link" label={t("entry.split.start")} onPress={() => editor.update(startSplit)} />;
   return (
     <TwoColumns
@@ -39,17 +37,20 @@ export const EntryFields = memo(function EntryFields({ editor, id, saved }: Prop
         </>
       }
       right={
-        hasDrawn && (
-          <>
-            <HowThisCounts editor={editor} />
-            {saved && <Origin saved={saved} />}
-            {!isSplit && mayRepeat(saved) && <RepeatChoice editor={editor} />}
-          </>
-        )
+        <AfterTheFields>
+          <HowThisCounts editor={editor} />
+          {saved && <Origin saved={saved} />}
+          {!isSplit && mayRepeat(saved) && <RepeatChoice editor={editor} />}
+        </AfterTheFields>
       }
     />
   );
 });
+
+/** On a phone the workings start out of view, so they are drawn second. */
+function AfterTheFields({ children }: { children: ReactNode }) {
+  return useDeferredValue(true, false) && children;
+}
 
 const LETTERS_IN_A_LINE = 32;
 const MOST_LINES = 6;

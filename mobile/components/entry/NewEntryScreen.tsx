@@ -8,7 +8,6 @@ import { useTranslation } from "react-i18next";
 import { useEditor, useEntryContext, useIsTrueOfValues } from "@/lib/entry/use-editor";
 import { newId, versionOf } from "@/lib/store/books";
 import { save } from "../ui/save";
-import { useBrowserBackGuard } from "../ui/use-browser-back-guard";
 import { useLeaveGuard } from "../ui/use-leave-guard";
 import { EntryPage } from "./EntryPage";
 
@@ -35,9 +34,7 @@ function NewEntryForm({ id, initial, context, onAnother }: Props) {
   const { t } = useTranslation();
   const editor = useEditor(initial, context);
   const { form } = editor;
-  const isUnsaved = useIsTrueOfValues(editor, (values) => hasChanges(values, initial, context.decimalMark));
-  const leave = useLeaveGuard(isUnsaved);
-  useBrowserBackGuard(isUnsaved);
+  const leave = useLeaveGuard(useIsTrueOfValues(editor, (values) => hasChanges(values, initial, context.decimalMark)));
 
   const saveThen = (next: (values: EntryValues) => void) =>
     form.handleSubmit(async (entry) => {
