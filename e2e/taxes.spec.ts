@@ -39,7 +39,7 @@ test("acceptance 6: $50 collected and $20 of credits is $30.00 owed, a month aft
     sale({ date: TODAY, amountCents: 43462, gstHstCents: 5000 }),
     paper({ date: TODAY, amountCents: 17385, gstHstCents: 2000 }),
   ];
-  await openBooks({ transactions });
+  await openBooks({ business: aBusiness({ registrationDate: "2026-10-01" }), transactions });
   await goTo(page, "Taxes");
   await expect(working(page, "Net owed: $30.00")).toBeVisible();
   await expect(headline(page)).toContainText("Due April 30, 2027 · 114 days left");

@@ -2,6 +2,7 @@ import { autoCreate, autoEdit, edit } from "@tracker/core/books/change";
 import { previewBooks } from "@tracker/core/books/preview";
 import { lineFigures } from "@tracker/core/deductions/line";
 import { missingRecords } from "@tracker/core/deductions/missing-records";
+import { talliesIn } from "@tracker/core/deductions/tally";
 import { shareOf } from "@tracker/core/deductions/use-share";
 import { vehicleWorksheet } from "@tracker/core/deductions/vehicle-worksheet";
 import { homeWorksheet } from "@tracker/core/deductions/year-end";
@@ -62,6 +63,17 @@ describe("a logbook", () => {
     const useRecords = [aUseRecord({ totalQty: 1, businessQty: 0, awaiting: "total" })];
     const books = booksWith({ useRecords, transactions: [spent("vehicle-fuel", 5000)] });
     expect(buildReport(books, YEAR).warnings).toMatchObject([{ missing: { kind: "vehicle", unclaimedCents: 5000 } }]);
+  });
+
+  test("moves its own year's figures with each trip, and leaves other years' cached", () => {
+    const lastYear = { start: "2025-01-01", end: "2025-12-31" };
+    const transactions = [spent("vehicle", 10000), spent("vehicle", 10000, { date: "2025-06-01" })];
+    const books = booksWith({ transactions, useRecords: [car, aUseRecord({ taxYear: 2025 })], trips: trips(1, 100) });
+    const [cached] = talliesIn(books, lastYear);
+    expect(buildReport(books, YEAR).totals.deductibleCents).toBe(1000);
+    const longer = { ...books, trips: trips(2, 100) };
+    expect(buildReport(longer, YEAR).totals.deductibleCents).toBe(2000);
+    expect(talliesIn(longer, lastYear)[0]).toBe(cached);
   });
 
   test("is capped at the total, with a warning", () => {

@@ -1,8 +1,9 @@
 // Every total is a sum of tallies. They are cached for each month's list, so one edit recomputes one month, and a
-// change to a use record or a trip recomputes only the home and vehicle lines.
+// change to a use record or a trip recomputes only its own year's home and vehicle lines.
 import { type Books, type MonthOfTransactions, monthsTouching } from "../books/books";
 import { cachedBy } from "../books/cached";
 import { type Day, type DayRange, holdsDay } from "../calendar/day";
+import { taxYearOf } from "../calendar/fiscal-year";
 import { categoriesById, type Category } from "../categories/catalogue";
 import type { Business } from "../records/business";
 import { type Portion, portionsOf, type Transaction } from "../records/transaction";
@@ -58,6 +59,14 @@ function tallyKeeper(business: Business, shares: readonly RecordShare[]) {
   return { tallies, count };
 }
 
+function areSame(before: readonly RecordShare[], now: readonly RecordShare[]): boolean {
+  const isUnchanged = ({ record, share }: RecordShare, index: number) =>
+    record === now[index]?.record &&
+    share.numerator === now[index].share.numerator &&
+    share.denominator === now[index].share.denominator;
+  return before.length === now.length && before.every(isUnchanged);
+}
+
 function sliceOf(business: Business, categories: Categories, rows: MonthOfTransactions): Slice {
   const fixed = tallyKeeper(business, []);
   const shared: { portion: Portion; date: Day; category: Category }[] = [];
@@ -74,10 +83,15 @@ function sliceOf(business: Business, categories: Categories, rows: MonthOfTransa
       else fixed.count(portion, date, category);
     }
   }
-  const tallies = cachedBy((shares: readonly RecordShare[]) => {
+  const years = [rows[0], rows.at(-1)].map((edge) => edge && taxYearOf(edge.date, business.fiscalYearStart));
+  let last: { shares: readonly RecordShare[]; tallies: readonly Tally[] } | undefined;
+  const tallies = cachedBy((allShares: readonly RecordShare[]) => {
+    const shares = allShares.filter(({ record }) => years.includes(record.taxYear));
+    if (last && areSame(last.shares, shares)) return last.tallies;
     const keeper = tallyKeeper(business, shares);
     for (const { portion, date, category } of shared) keeper.count(portion, date, category);
-    return [...fixed.tallies, ...keeper.tallies];
+    last = { shares, tallies: [...fixed.tallies, ...keeper.tallies] };
+    return last.tallies;
   });
   return { unsortedCount, capital: [...capital], tallies };
 }

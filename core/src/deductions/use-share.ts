@@ -30,13 +30,18 @@ export interface LineUse {
 
 const kmByRecord = cachedBy((trips: readonly Trip[]) => {
   const sums = new Map<string, Fraction>();
-  for (const { useRecordId, km } of trips) sums.set(useRecordId, addDecimal(sums.get(useRecordId) ?? ZERO, km));
+  const exact = new Map<number, Fraction>();
+  for (const { useRecordId, km } of trips) {
+    // Distances repeat, and reading one as a decimal costs far more than adding it.
+    const term = exact.get(km) ?? fractionOf(km);
+    exact.set(km, term);
+    sums.set(useRecordId, addDecimal(sums.get(useRecordId) ?? ZERO, term));
+  }
   return sums;
 });
 
 /** Keeps the larger power of ten as the denominator, which plain addition would multiply at every step. */
-function addDecimal(sum: Fraction, value: number): Fraction {
-  const term = fractionOf(value);
+function addDecimal(sum: Fraction, term: Fraction): Fraction {
   const [fine, coarse] = sum.denominator > term.denominator ? [sum, term] : [term, sum];
   const scale = fine.denominator / coarse.denominator;
   return add(fine, { numerator: coarse.numerator * scale, denominator: fine.denominator });

@@ -10,7 +10,7 @@ import { talliesIn, type Tally } from "./tally";
 import { type RecordShare, sharesInYear } from "./use-share";
 import { type VehicleWorksheet, vehicleWorksheet } from "./vehicle-worksheet";
 
-export interface HomeCosts {
+interface HomeCosts {
   /** Show each one's `amounts.businessCostCents`. */
   readonly costs: readonly CategoryTotal[];
   readonly costCents: number;

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { Books } from "../books/books";
+import { allTaxYears } from "../books/span";
 import { type Day, type DayRange, plusMonths } from "../calendar/day";
 import { type FiscalStart, taxYearOf, taxYearRange } from "../calendar/fiscal-year";
 import { calendarDay } from "../records/fields";
@@ -26,11 +27,11 @@ export function taxYearsTouching({ start, end }: DayRange, fiscalStart: FiscalSt
 }
 
 /** The tax years to choose from, newest first: this one, the last, and any earlier that the books reach. */
-export function reportYears({ business, transactionsByMonth }: Books, today: Day): number[] {
+export function reportYears(books: Books, today: Day): number[] {
+  const { start, end } = allTaxYears(books, today);
   const lastYear = plusMonths(today, -12);
-  const oldest = [...transactionsByMonth.values()].pop()?.slice(-1)[0]?.date ?? today;
   return taxYearsTouching(
-    { start: oldest < lastYear ? oldest : lastYear, end: today },
-    business.fiscalYearStart,
+    { start: start < lastYear ? start : lastYear, end },
+    books.business.fiscalYearStart,
   ).reverse();
 }
