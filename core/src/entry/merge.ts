@@ -1,6 +1,6 @@
 // A change that arrives from another device while the form is open is merged field by field.
 import { type DecimalMark, readCents } from "../money/typed-number";
-import { refreshed } from "./edits";
+import { centsIn, refreshed } from "./edits";
 import type { EntryContext, EntryValues, PortionValues } from "./values";
 
 const SORTING = ["classification", "categoryId", "useRecordId", "businessUse", "gstHst", "pst", "taxChoice"] as const;
@@ -62,7 +62,14 @@ function differences(a: EntryValues, b: EntryValues, decimalMark: DecimalMark, i
 const anySplit = (...all: EntryValues[]) => all.some(({ parts }) => parts.length > 0);
 
 export function hasChanges(values: EntryValues, base: EntryValues, decimalMark: DecimalMark): boolean {
-  return values.repeatsMonthly || differences(values, base, decimalMark, anySplit(values, base)).length > 0;
+  // Accepting the same rate again can correct a figure that another client left behind.
+  const taxFigures = (entry: EntryValues) =>
+    (entry.parts.length ? entry.parts : [entry])
+      .flatMap(({ gstHst, pst }) => [gstHst, pst])
+      .map((text) => centsIn(text, decimalMark))
+      .join();
+  const fields = differences(values, base, decimalMark, anySplit(values, base));
+  return values.repeatsMonthly || fields.length > 0 || taxFigures(values) !== taxFigures(base);
 }
 
 export function takeFields(
@@ -76,7 +83,7 @@ export function takeFields(
   return hasChanges(values, theirs, context.decimalMark) ? refreshed(values, context) : theirs;
 }
 
-export interface Merge {
+interface Merge {
   readonly values: EntryValues;
   /** Changed only on the other device, and now in the form. */
   readonly taken: readonly EntryField[];

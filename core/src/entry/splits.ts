@@ -5,7 +5,7 @@ import { BLANK_PORTION, type EntryContext, type EntryValues, portionIn, type Por
 
 type Typed = Pick<PortionValues, "amount" | "direction">;
 
-export interface Remainder {
+interface Remainder {
   readonly amountCents: number;
   /** The way that a part would have to run to take it up. */
   readonly direction: Direction;

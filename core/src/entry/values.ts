@@ -26,7 +26,7 @@ export interface PortionValues {
   useRecordId: string | null;
 }
 
-export interface PartValues extends PortionValues {
+interface PartValues extends PortionValues {
   /** The part as it was saved, which may hold fields that this version does not know. */
   saved?: Portion;
 }

@@ -14,6 +14,11 @@ test("retyping the same figure is no change", () => {
   expect(hasChanges(changed({ amount: "114" }), base, ".")).toBe(true);
 });
 
+test("accepting the same rate again is a change when it corrects the figure", () => {
+  const stale = { ...base, gstHst: "5.00" };
+  expect(hasChanges(typeIn(context, stale, { taxChoice: null }, { taxChoice: HST }), stale, ".")).toBe(true);
+});
+
 test("changes to different fields are both kept", () => {
   expect(merge({ ...base, note: "Mine" }, changed({ categoryId: "supplies" }))).toMatchObject({
     values: { note: "Mine", categoryId: "supplies" },
