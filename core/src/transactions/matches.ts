@@ -25,7 +25,9 @@ export type Matcher = (month: MonthOfTransactions) => MonthMatches;
 export function matcherFor(books: QueryContext, query: TransactionsQuery, search?: Search): Matcher {
   const { account, rule, start, end } = query;
   const passes = portionTest(books, query);
-  const isFound = search ? searchTest(search.text, search.categoryNames) : null;
+  const words = search ? searchTest(search.text, search.categoryNames) : null;
+  const isMatch = (portion: Portion, { date }: Transaction, text: string) =>
+    passes(portion, date) && (!words || words.passesPortion(text, portion));
 
   return cachedBy((month: MonthOfTransactions) => {
     const matches = {
@@ -34,19 +36,19 @@ export function matcherFor(books: QueryContext, query: TransactionsQuery, search
       inCents: 0,
       outCents: 0,
     };
-    let texts: readonly string[] | undefined;
-    const isMatch = (portion: Portion, row: Transaction, at: number) =>
-      passes(portion, row.date) && (!isFound || isFound((texts ??= searchTexts(month))[at] ?? "", portion));
+    const texts = words && searchTexts(month);
     const count = ({ direction, amountCents }: Portion) => {
       if (direction === "income") matches.inCents += amountCents;
       else matches.outCents += amountCents;
     };
 
     month.forEach((row, at) => {
+      const text = texts?.[at] ?? "";
+      if (words && !words.passesText(text)) return;
       if ((start && row.date < start) || (end && row.date > end)) return;
       if ((account && row.accountId !== account) || (rule && row.ruleId !== rule)) return;
-      const parts = row.parts?.length ? row.parts.filter((part) => isMatch(part, row, at)) : null;
-      if (parts ? !parts.length : !isMatch(row, row, at)) return;
+      const parts = row.parts?.length ? row.parts.filter((part) => isMatch(part, row, text)) : null;
+      if (parts ? !parts.length : !isMatch(row, row, text)) return;
       matches.rows.push(row);
       if (!parts || parts.length === row.parts?.length) return count(row);
       matches.someParts.set(row, parts);

@@ -19,13 +19,13 @@ export function isFromBank({ origin, externalId }: Pick<Transaction, "origin" | 
   return origin === "linked" || origin === "imported" || Boolean(externalId);
 }
 
-function textOf(row: Transaction): string {
+const textOf = cachedBy((row: Transaction): string => {
   const amounts = [row, ...(row.parts ?? [])].map(({ amountCents }) => AMOUNT_MARK + plainDecimal(amountCents));
   return foldText(`${row.description} ${titleOf(row)} ${row.note}`) + amounts.join("");
-}
+});
 
 /** The text that a search looks through, for each row of a month. */
-export const searchTexts = cachedBy((rows: MonthOfTransactions): readonly string[] => rows.map(textOf));
+export const searchTexts = cachedBy((rows: MonthOfTransactions): readonly string[] => rows.map((row) => textOf(row)));
 
 interface Term {
   readonly word: string;
@@ -61,15 +61,24 @@ function holdsTerm(text: string, { word, amount }: Term): boolean {
 }
 
 function isInCategory(portion: Portion, { categoryIds }: Term): boolean {
-  return categoryIds.size > 0 && portion.classification === "business" && categoryIds.has(portion.categoryId ?? "");
+  return portion.classification === "business" && categoryIds.has(portion.categoryId ?? "");
+}
+
+export interface SearchTest {
+  /** The words that name no category. Most rows fail here, which spares reading them. */
+  passesText(text: string): boolean;
+  /** The other words. */
+  passesPortion(text: string, portion: Portion): boolean;
 }
 
 /** Every word must be in the row's text or in the name of the part's category. Null for a blank search. */
-export function searchTest(search: string, categoryNames: ReadonlyMap<string, string>) {
+export function searchTest(search: string, categoryNames: ReadonlyMap<string, string>): SearchTest | null {
   const terms = termsOf(search, categoryNames);
   if (!terms.length) return null;
-  return (text: string, portion: Portion): boolean => {
-    for (const term of terms) if (!holdsTerm(text, term) && !isInCategory(portion, term)) return false;
-    return true;
+  const inTextOnly = terms.filter(({ categoryIds }) => categoryIds.size === 0);
+  const inEither = terms.filter(({ categoryIds }) => categoryIds.size > 0);
+  return {
+    passesText: (text) => inTextOnly.every((term) => holdsTerm(text, term)),
+    passesPortion: (text, portion) => inEither.every((term) => holdsTerm(text, term) || isInCategory(portion, term)),
   };
 }

@@ -1,8 +1,9 @@
+import type { FlashListRef } from "@shopify/flash-list";
 import type { Books } from "@tracker/core/books/books";
 import { type Month, monthOf } from "@tracker/core/calendar/day";
 import type { Portion, Transaction } from "@tracker/core/records/transaction";
 import type { MonthMatches } from "@tracker/core/transactions/matches";
-import { type ReactElement, useCallback } from "react";
+import { type ReactElement, useCallback, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Waiting } from "@/components/ui/NothingHere";
 import { useFormat } from "@/lib/i18n/format";
@@ -22,6 +23,8 @@ interface Props {
   header: ReactElement;
   /** Shown once it is certain that nothing matches. */
   empty: ReactElement;
+  /** The list returns to its top when this changes. */
+  searchText?: string;
   footnoteOf?: (row: Transaction, someParts: SomeParts) => string;
 }
 
@@ -40,11 +43,16 @@ function itemsOf(months: readonly MonthMatches[], count: number): Item[] {
 const typeOf = (item: Item) => typeof item;
 
 /** Transactions under month headings, newest first. */
-export function MatchList({ books, matches, selection, header, empty, footnoteOf }: Props) {
+export function MatchList({ books, matches, selection, header, empty, searchText, footnoteOf }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const labels = useLabels(books);
   const { ids, toggle } = selection;
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [searchText]);
+
   const firstItems = useCallback((count: number) => itemsOf(matches.months, count), [matches.months]);
   const renderItem = useCallback(
     ({ item }: { item: Item }) => {
@@ -65,6 +73,7 @@ export function MatchList({ books, matches, selection, header, empty, footnoteOf
   );
   return (
     <RowList
+      ref={list}
       firstItems={firstItems}
       renderItem={renderItem}
       getItemType={typeOf}

@@ -77,7 +77,7 @@ function ToSort({ books, query, matches }: Props) {
       notices={
         <>
           <Scope text={scope} />
-          <Scope text={advice} />
+          {rows.length > 0 && <Scope text={advice} />}
         </>
       }
       empty={<NothingLeft title={t("transactions.nothingLeft")} />}

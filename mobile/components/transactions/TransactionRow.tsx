@@ -41,28 +41,30 @@ export function RowFace({ row: { id }, words, footnote, isSelected, onToggle, ..
       onAccessibilityAction={props.onAccessibilityAction}
       onPress={props.onPress ?? (() => (isSelecting ? onToggle(id) : openTransaction(id)))}
       onLongPress={() => onToggle(id)}
-      style={[styles.face, isSelected && styles.selected, props.style]}
+      style={[styles.face, isSelecting && styles.besideTick, isSelected && styles.selected, props.style]}
     >
-      {isSelecting && <TickBox checked={isSelected} />}
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <AppText variant="rowTitle">{title}</AppText>
-          <AppText variant="strong" tone={isMoneyIn ? "positive" : "text"} figure>
-            {amount}
-          </AppText>
+      {isSelecting && (
+        <View style={styles.tick}>
+          <TickBox checked={isSelected} />
         </View>
-        <View style={[styles.line, styles.lower]}>
-          <AppText variant="small" tone="secondary" style={styles.detail}>
-            {detail}
-          </AppText>
-          {badge ? <Badge label={badge} tone={badgeTone} /> : null}
-        </View>
-        {footnote ? (
-          <AppText variant="small" tone="secondary" figure>
-            {footnote}
-          </AppText>
-        ) : null}
+      )}
+      <View style={styles.line}>
+        <AppText variant="rowTitle">{title}</AppText>
+        <AppText variant="strong" tone={isMoneyIn ? "positive" : "text"} figure>
+          {amount}
+        </AppText>
       </View>
+      <View style={[styles.line, styles.lower]}>
+        <AppText variant="small" tone="secondary" style={styles.detail}>
+          {detail}
+        </AppText>
+        {badge ? <Badge label={badge} tone={badgeTone} /> : null}
+      </View>
+      {footnote ? (
+        <AppText variant="small" tone="secondary" figure>
+          {footnote}
+        </AppText>
+      ) : null}
     </Tappable>
   );
 }
@@ -82,16 +84,15 @@ export const useRowFrame = themedStyles((palette) => ({
 
 const useStyles = themedStyles((palette) => ({
   face: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 10,
+    gap: 1,
     paddingHorizontal: 14,
     paddingVertical: 10,
     backgroundColor: palette.card,
     userSelect: "none",
   },
   selected: { backgroundColor: palette.tint },
-  lines: { flex: 1, gap: 1 },
+  besideTick: { paddingLeft: 46 },
+  tick: { position: "absolute", top: 0, bottom: 0, left: 14, justifyContent: "center" },
   line: { flexDirection: "row", justifyContent: "space-between", columnGap: SPACE.sm },
   lower: { flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end", minHeight: 21, rowGap: 2 },
   detail: { flexGrow: 1 },

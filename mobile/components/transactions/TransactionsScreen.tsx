@@ -101,7 +101,14 @@ export function TransactionsScreen() {
           <IconButton label={t("transactions.import")} icon="download-outline" tone="icon" onPress={openImport} />
         </SearchBar>
       )}
-      <MatchList books={books} matches={matches} selection={selection} header={header} empty={empty} />
+      <MatchList
+        books={books}
+        matches={matches}
+        selection={selection}
+        header={header}
+        empty={empty}
+        searchText={text}
+      />
     </ListScreen>
   );
 }

@@ -9,8 +9,11 @@ import { showToast } from "@/components/ui/toasts";
 import { currentDay } from "@/lib/hooks/use-today";
 import { i18n } from "@/lib/i18n";
 import { currentBooks, type Receipt, useBooksStatus } from "@/lib/store/books";
+import { counted } from "@/lib/transactions/wording";
 
 const STEPS_KEPT = 100;
+/** A step with more changes than this takes long enough to say that it has begun. */
+const MANY_CHANGES = 200;
 
 /** A sorting that can be repeated on the merchant's other transactions. */
 export interface Offer {
@@ -57,6 +60,7 @@ export function useSteps() {
   const saveStep = useCallback(
     async (changes: readonly Change[], text: string, offer?: Offer) => {
       const before = currentBooks();
+      if (changes.length > MANY_CHANGES) showToast({ text: i18n.t("transactions.saving", counted(changes.length)) });
       const receipt = await save(changes);
       if (receipt) announce(receipt, { text, offer, before, changes });
       return receipt !== null;
