@@ -91,6 +91,8 @@ test("undoing the pick for an Uncategorized row leaves it as it arrived", async 
   await sortAsBusiness(page, "Staples", "Office");
   await button(page, "Undo").click();
   await expect(rowOf(page, "Staples")).toHaveAccessibleName(/Uncategorized$/);
+  await rowOf(page, "Staples").click();
+  await expect(field(page, "Description")).toHaveValue("STAPLES #212 TORONTO ON");
 });
 
 test("the tax can be typed, taken from another province, or unticked", async ({ page, openBooks }) => {

@@ -51,8 +51,8 @@ function Row({ row, labels, chip, buttons, isCurrent, onSort, ...face }: Props) 
   const { frame } = useRowFrame();
   const offset = useSharedValue(0);
   const wasArmed = useSharedValue(false);
-  const [draggedId, setDraggedId] = useState<string | null>(null);
-  const isDragged = draggedId === row.id;
+  const [dragged, setDragged] = useState<Transaction | null>(null);
+  const isDragged = dragged === row;
   const isSelecting = face.isSelected !== undefined;
 
   // The list hands this view to another transaction once this one has left.
@@ -60,17 +60,17 @@ function Row({ row, labels, chip, buttons, isCurrent, onSort, ...face }: Props) 
 
   const pan = useMemo(() => {
     const slideBack = () =>
-      offset.set(withTiming(0, SLIDE, (isFinished) => isFinished && scheduleOnRN(setDraggedId, null)));
+      offset.set(withTiming(0, SLIDE, (isFinished) => isFinished && scheduleOnRN(setDragged, null)));
     const release = (side: Side | null) => (side ? void onSort(row, side).then(slideBack) : slideBack());
-    const { id } = row;
+    const begin = () => setDragged(row);
     return Gesture.Pan()
-      .withTestId(`swipe ${id}`)
+      .withTestId(`swipe ${row.id}`)
       .enabled(!isSelecting)
       .activeOffsetX([-START_DISTANCE, START_DISTANCE])
       .failOffsetY([-2 * START_DISTANCE, 2 * START_DISTANCE])
       .onStart(() => {
         wasArmed.set(false);
-        scheduleOnRN(setDraggedId, id);
+        scheduleOnRN(begin);
       })
       .onUpdate(({ translationX }) => {
         const isArmed = Math.abs(translationX) >= SORT_DISTANCE;
