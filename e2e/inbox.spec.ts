@@ -197,6 +197,22 @@ test("300 rows from 40 merchants are sorted in at most 130 gestures", async ({ p
   await expect.poll(withTax).toHaveLength(transactions.filter((_, n) => isBusiness(merchants[n % 40])).length);
 });
 
+test("a long Inbox under another screen draws only a few rows, and works on return", async ({ page, openBooks }) => {
+  await openBooks({ transactions: Array.from({ length: 2000 }, () => aBankRow("STAPLES #212")) });
+  const drawn = page.locator("[aria-label^='Staples, ']");
+  await rowOf(page, "Staples").first().click();
+  await button(page, "Back").waitFor();
+  expect(await drawn.count()).toBeLessThan(40);
+  await page.reload();
+  await expect(field(page, "Description")).toHaveValue("STAPLES #212");
+  expect(await drawn.count()).toBeLessThan(40);
+  await button(page, "Back").click();
+  await expect(text(page, "2,000 to sort")).toBeVisible();
+  await expect(rowOf(page, "Staples").nth(7)).toBeInViewport();
+  await swipe(rowOf(page, "Staples").nth(2), "left");
+  await expect(text(page, "1,999 to sort")).toBeVisible();
+});
+
 test.describe("on a wide screen", () => {
   test.use({ viewport: { width: 1280, height: 800 }, isMobile: false, hasTouch: false });
 

@@ -7,7 +7,7 @@ import { type Portion, portionsOf, type Transaction } from "../records/transacti
 import type { MonthMatches } from "./matches";
 import type { QueryContext, QueryFlag, TransactionsQuery } from "./query";
 
-export type FigureName = Exclude<keyof Amounts, "amountCents" | "businessCostCents" | "untaxedCostHundredths">;
+type FigureName = Exclude<keyof Amounts, "amountCents" | "businessCostCents" | "untaxedCostHundredths">;
 
 interface Wanted {
   /** The figures that lead to the results. */

@@ -2,6 +2,8 @@ import { useImperativeHandle, useLayoutEffect, useRef } from "react";
 import { View } from "react-native";
 import type { CellProps } from "./OrderedCell";
 
+const USUAL_HEIGHT = 64;
+
 const indexOf = new WeakMap<Element, number>();
 const toArrange = new Set<Element>();
 
@@ -22,10 +24,24 @@ function arrange(list: Element): void {
   outwards(cells.slice(0, fixed + 1).reverse(), "before");
 }
 
+/** A screen under another has no size. FlashList would take its rows for empty, and draw them all to fill the window. */
+function measuredWhileShown(cell: Element) {
+  const last = { clientWidth: 0, clientHeight: USUAL_HEIGHT };
+  const read = (side: keyof typeof last) => (last[side] = cell[side] || last[side]);
+  return {
+    get clientWidth() {
+      return read("clientWidth");
+    },
+    get clientHeight() {
+      return read("clientHeight");
+    },
+  };
+}
+
 /** FlashList reuses its views out of order, and a browser's Tab key and screen reader follow the order of the views. */
 export function OrderedCell({ index, ref, ...props }: CellProps) {
   const view = useRef<View>(null);
-  useImperativeHandle(ref, () => view.current as View, []);
+  useImperativeHandle(ref, () => measuredWhileShown(view.current as unknown as Element) as unknown as View, []);
   useLayoutEffect(() => {
     const cell = view.current as unknown as Element;
     const list = cell.parentElement;

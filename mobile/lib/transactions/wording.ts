@@ -46,7 +46,7 @@ export function sortingLabel(books: Pick<Books, "categories">, sorting: Omit<Sor
   return joined(categoryName(category), hasShare && currentFormat().percent(sorting.businessUsePct));
 }
 
-export function amountLabel(signed: number): string {
+function amountLabel(signed: number): string {
   return signed > 0 ? currentFormat().signedMoney(signed) : currentFormat().money(Math.abs(signed));
 }
 
