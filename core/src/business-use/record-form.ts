@@ -102,7 +102,7 @@ function readTotalKm({ answers, typed, read, refuse }: Form) {
 function readVehicle(
   form: Form,
   saved: UseRecord | undefined,
-  trips: readonly Trip[],
+  loggedKm: number,
   today: Day,
 ): Partial<RecordDraft> {
   const { place, answers, typed, read, refuse } = form;
@@ -118,7 +118,7 @@ function readVehicle(
   const known = { ...details, totalQty, usesLogbook, awaiting: null, totalAsOf };
   if (!usesLogbook) return { ...known, businessQty: read("businessQty", typed.quantity) };
 
-  if (totalQty && totalQty < kmOf(trips)) {
+  if (totalQty && totalQty < loggedKm) {
     refuse(answers.usesOdometer ? "closingOdometer" : "totalQty", "is_less_than_the_logbook");
   }
   // A typed figure is kept for the day that the logbook is switched off again.
@@ -136,10 +136,13 @@ function readRecord(form: Form, today: Day): RecordOutcome {
   const saved = books.useRecords.find(({ id }) => id === place.id);
   const dates = readDates(form);
   const replaced = readReplaced(form, dates.startDate);
-  const trips = logbookOf(books.trips, place.id).trips.concat(replaced?.movedTrips ?? []);
-  if (trips.some(({ date }) => date < (dates.startDate ?? date))) refuse("startDate", "leaves_out_logged_trips");
-  if (trips.some(({ date }) => date > (dates.endDate ?? date))) refuse("endDate", "leaves_out_logged_trips");
-  const own = place.kind === "home" ? readHome(form) : readVehicle(form, saved, trips, today);
+  const logbook = logbookOf(books.trips, place.id);
+  const moved = replaced?.movedTrips ?? [];
+  for (const trip of [logbook.trips[0], logbook.trips.at(-1), moved[0]]) {
+    if (trip && dates.startDate && trip.date < dates.startDate) refuse("startDate", "leaves_out_logged_trips");
+    if (trip && dates.endDate && trip.date > dates.endDate) refuse("endDate", "leaves_out_logged_trips");
+  }
+  const own = place.kind === "home" ? readHome(form) : readVehicle(form, saved, kmOf([logbook, ...moved]), today);
   const typedIn = { businessId: BUSINESS_ID, ...saved, ...place, name: read("name", NAME), ...dates, ...own };
   if (hasRefused()) return z.NEVER;
 

@@ -22,6 +22,12 @@ export function HomeVehicleScreen() {
   return <HomeAndVehicle kind={kind} year={year} />;
 }
 
+/** Apart from the page, because it follows the navigator's state. */
+function LeaveGuard({ hasUnsaved }: { hasUnsaved: boolean }) {
+  useLeaveGuard(hasUnsaved);
+  return null;
+}
+
 // The route draws again at every move between screens, even while it lies under the logbook.
 const HomeAndVehicle = memo(function HomeAndVehicle({ kind, year }: { kind?: UseKind; year?: number }) {
   const { t } = useTranslation();
@@ -33,7 +39,6 @@ const HomeAndVehicle = memo(function HomeAndVehicle({ kind, year }: { kind?: Use
     kind: kind ?? likelyKind(books),
     taxYear: year ?? taxYearOf(today, books.business.fiscalYearStart),
   }));
-  useLeaveGuard(drafts.unsaved.length > 0);
 
   const { records, shown } = yearRecords(books, drafts, turn, today);
   if (!isComplete || !shown) {
@@ -43,5 +48,5 @@ const HomeAndVehicle = memo(function HomeAndVehicle({ kind, year }: { kind?: Use
       </Screen>
     );
   }
-  return <RecordPage books={books} drafts={drafts} records={records} shown={shown} onTurn={setTurn} />;
+  return (<><LeaveGuard hasUnsaved={drafts.unsaved.length > 0} /><RecordPage books={books} drafts={drafts} records={records} shown={shown} onTurn={setTurn} /></>);
 });

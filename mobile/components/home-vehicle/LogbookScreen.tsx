@@ -20,6 +20,8 @@ import { LogbookSummary } from "./LogbookSummary";
 type Row = Logbook["rows"][number];
 
 const NO_ROWS: readonly Row[] = [];
+/** In points. A browser draws twice as far unless told, which makes opening slow. */
+const DRAWN_AHEAD = 250;
 
 const keyOf = (row: Row) => ("month" in row ? row.month : row.id);
 const typeOf = (row: Row) => ("month" in row ? "month" : "trip");
@@ -67,6 +69,7 @@ const VehicleLogbook = memo(function VehicleLogbook({ vehicle }: { vehicle: Vehi
       {isComplete ? (
         <RowList
           firstItems={firstRows}
+          drawDistance={DRAWN_AHEAD}
           keyExtractor={keyOf}
           getItemType={typeOf}
           renderItem={renderRow}
