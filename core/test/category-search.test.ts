@@ -104,7 +104,10 @@ describe("searchCategories", () => {
     expect(found("glazes", names, pickableCategories([own("shown", false), own("gone", true)]))).toEqual(["shown"]);
   });
 
-  it.each(["", " ?! ", "zzzzqq", "x".repeat(10_000)])("finds nothing for text that means nothing", (typed) => {
-    expect(found(typed)).toEqual([]);
-  });
+  it.each(["", " ?! ", "zzzzqq", "Walmart", "x".repeat(10_000)])(
+    "finds nothing for text that points to no category",
+    (typed) => {
+      expect(found(typed)).toEqual([]);
+    },
+  );
 });

@@ -75,13 +75,16 @@ function remembered(description: string, work: (description: string) => Reading)
   return reading;
 }
 
-/** A store's or a reference number that ends the text, or follows "#". Rows that differ only in it are read once. */
-const CHANGING_NUMBER = /(?:#\s?\d{3,}|[\s*-]\d{4,}$)/g;
+/** Store, phone and reference numbers. Descriptions that differ only in them are read once, and share the result. */
+const CHANGING_NUMBER = /#\s?\d+|\d{4,}/g;
 
 function readByShape(description: string): Reading {
-  const shape = description.replace(CHANGING_NUMBER, (number) => number.replace(/\d/g, "0"));
+  const shape = description.replace(CHANGING_NUMBER, (number) =>
+    number[0] === "#" ? "#0" : "0".repeat(number.length),
+  );
   const reading = shape === description ? undefined : remembered(shape, read);
-  return reading && !reading.merchant.name.includes("000") ? reading : read(description);
+  // A numbered company's number is its name.
+  return reading && !reading.merchant.name.includes("0") ? reading : read(description);
 }
 
 export const readingOf = (description: string): Reading => remembered(description, readByShape);

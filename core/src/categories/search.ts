@@ -24,14 +24,32 @@ interface Term {
   readonly words: readonly string[];
 }
 
-const SCORE = { same: 100, starts: 80, merchant: 75, allWords: 70, merchantStarts: 55, typo: 50, someWords: 20 };
+const SCORE = {
+  same: 100,
+  starts: 80,
+  merchant: 75,
+  allWords: 70,
+  merchantStarts: 60,
+  described: 58,
+  typo: 50,
+  wordTypo: 44,
+  merchantTypo: 40,
+  someWords: 57,
+};
 const OWN_NAME_BONUS = 5;
 const MAX_MATCHES = 12;
 const MAX_QUERY_LENGTH = 60;
 const MIN_LETTERS = 3;
 
-const termOf = (text: string): Term => ({ text, letters: lettersOf(text), words: wordsOf(text) });
-const singular = (letters: string) => (letters.length > MIN_LETTERS ? letters.replace(/s$/, "") : letters);
+const singular = (letters: string) =>
+  letters.length > MIN_LETTERS && letters.endsWith("s") ? letters.slice(0, -1) : letters;
+
+/** Plurals are dropped, so that "tires" and "tire" are one word. */
+const termOf = (text: string): Term => ({
+  text,
+  letters: singular(lettersOf(text)),
+  words: wordsOf(text).map(singular),
+});
 
 /** Two letters that changed places are one slip, though they are two edits. */
 function isSwapOf(typed: string, letters: string): boolean {
@@ -42,20 +60,26 @@ function isSwapOf(typed: string, letters: string): boolean {
 function isTypoOf(typed: string, letters: string): boolean {
   const slips = typed.length >= 8 ? 2 : 1;
   if (typed.length <= MIN_LETTERS || Math.abs(typed.length - letters.length) > slips) return false;
-  return distance(typed, letters) <= slips || isSwapOf(typed, letters);
+  // A slip spares at least one of the first two letters, and checking that is far quicker than the distance.
+  if (typed[0] !== letters[0] && typed[1] !== letters[1] && typed[0] !== letters[1] && typed[1] !== letters[0])
+    return false;
+  const edits = distance(typed, letters);
+  return edits <= slips || (edits === 2 && isSwapOf(typed, letters));
 }
 
+const startsAWord = (typed: string, term: Term) => term.words.some((word) => word.startsWith(typed));
+const isNearAWord = (typed: string, term: Term) =>
+  term.words.some((word) => word.startsWith(typed) || isTypoOf(typed, word));
+
 function scoreOf(query: Term, term: Term): number {
-  if (singular(term.letters) === singular(query.letters)) return SCORE.same;
+  if (term.letters === query.letters) return SCORE.same;
   if (term.letters.startsWith(query.letters)) return SCORE.starts;
-  const starts = (typed: string) => term.words.some((word) => word.startsWith(singular(typed)));
-  if (query.words.every(starts)) return SCORE.allWords;
-  const isClose = (typed: string) => starts(typed) || term.words.some((word) => isTypoOf(typed, word));
-  if (isTypoOf(query.letters, term.letters) || isTypoOf(query.letters, singular(term.letters))) return SCORE.typo;
-  if (query.words.every(isClose)) return SCORE.typo - OWN_NAME_BONUS - 1;
+  if (query.words.every((typed) => startsAWord(typed, term))) return SCORE.allWords;
+  if (isTypoOf(query.letters, term.letters)) return SCORE.typo;
+  if (query.words.every((typed) => isNearAWord(typed, term))) return SCORE.wordTypo;
   // "lunch with a client" holds the whole of "client lunch".
-  const typedWords = query.words.map(singular);
-  return term.words.every((word) => typedWords.includes(singular(word))) ? SCORE.someWords + term.words.length : 0;
+  const isHeld = term.words.length > 0 && term.words.every((word) => query.words.includes(word));
+  return isHeld ? SCORE.someWords + term.words.length : 0;
 }
 
 const termsByCategory = new Map<BuiltInCategoryId, Term[]>();
@@ -76,17 +100,18 @@ interface Scored {
 function merchantScores({ text, letters }: Term): Map<string, Scored> {
   const scores = new Map<string, Scored>();
   const described = suggestCategory(text);
-  if (described) scores.set(described, { score: SCORE.merchantStarts - 1 });
+  if (described) scores.set(described, { score: SCORE.described });
   if (letters.length < MIN_LETTERS) return scores;
   merchants ??= spellingsIn(MERCHANT_TABLES);
   for (const { letters: spelling, meaning } of merchants) {
     const { verdict, name } = meaning.listed;
     let score = 0;
-    if (spelling.startsWith(letters)) score = spelling === letters ? SCORE.merchant : SCORE.merchantStarts;
-    else if (letters.length > MIN_LETTERS + 1 && isTypoOf(letters, spelling)) score = SCORE.typo - 2 * OWN_NAME_BONUS;
+    if (spelling.startsWith(letters)) score = singular(spelling) === letters ? SCORE.merchant : SCORE.merchantStarts;
+    else if (letters.length > MIN_LETTERS + 1 && isTypoOf(letters, singular(spelling))) score = SCORE.merchantTypo;
     if (score > (scores.get(verdict)?.score ?? 0)) scores.set(verdict, { score, via: name });
   }
-  return scores;
+  // "Walmart" is the shop, which could be anything, and not the start of "Walmart Mastercard".
+  return scores.get("none")?.score === SCORE.merchant ? new Map() : scores;
 }
 
 function bestScore(query: Term, category: Category, name: string, merchant: Scored | undefined): Scored {
@@ -103,7 +128,7 @@ function bestScore(query: Term, category: Category, name: string, merchant: Scor
 
 function homesFor(query: Term, categories: readonly Category[]): Category[] {
   const means = ({ letters }: Term) =>
-    singular(letters) === singular(query.letters) ||
+    letters === query.letters ||
     (query.letters.length > MIN_LETTERS + 1 && (letters.startsWith(query.letters) || isTypoOf(query.letters, letters)));
   const ids = SEVERAL_HOMES.find(({ words }) => entriesOf(words).map(termOf).some(means))?.ids ?? [];
   return ids.flatMap((id) => categories.filter((category) => category.id === id));
@@ -127,7 +152,7 @@ export function searchCategories(
   const isAnotherWord = best && best.score >= SCORE.starts && !best.category.own && !offered.includes(best.category);
   const homes = isAnotherWord ? [] : offered;
   // Guesses are for when nothing matches as typed.
-  const least = best && best.score > SCORE.typo + OWN_NAME_BONUS ? SCORE.merchantStarts : 1;
+  const least = best && best.score >= SCORE.described ? SCORE.described : 1;
   const matches = scored.filter(({ category, score }) => score >= least && !homes.includes(category));
   return { homes, matches: matches.slice(0, MAX_MATCHES).map(({ category, via }) => ({ category, via })) };
 }

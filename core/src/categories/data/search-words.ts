@@ -17,7 +17,7 @@ export const SEARCH_WORDS: Record<BuiltInCategoryId, string> = {
   advertising: `advertising, ads, website, marketing, promotion, business cards, flyers, portfolio, staging, signs, photos, headshots, reel, demo, booth, social media, SEO, sponsorship, client gifts, logo, LinkedIn ads
     publicité, annonces, site web, cartes professionnelles, dépliants, enseignes, pancartes, kiosque, commandite, cadeaux`,
   meals: `meals, entertainment, coffee, client lunch, lunch, dinner, breakfast, restaurant, food, drinks, catering, event tickets, hockey
-    repas, représentation, café, dîner, souper, déjeuner, resto, traiteur, billets de spectacle`,
+    repas, nourriture, représentation, café, dîner, souper, déjeuner, resto, traiteur, billets de spectacle`,
   insurance: `insurance, liability, E&O, errors and omissions, WSIB, WCB, workers' compensation, premium, Pro-Demnity
     assurances, responsabilité, erreurs et omissions, CNESST, prime`,
   interest: `interest, line of credit, card interest, loan interest, financing
@@ -40,7 +40,7 @@ export const SEARCH_WORDS: Record<BuiltInCategoryId, string> = {
     loyer, location de salle, atelier, local, espace de travail partagé, entreposage, bail`,
   repairs: `repairs, maintenance, computer repair, instrument repair, tuning, janitor
     réparations, entretien, conciergerie`,
-  wages: `salaries, wages, payroll, employee, staff, source deductions, employer CPP
+  wages: `salaries, salary, wages, payroll, employee, staff, source deductions, employer CPP
     salaires, paie, employé, retenues à la source`,
   "property-tax": `property tax, commercial property, municipal tax
     impôt foncier, taxes municipales, immeuble commercial`,
@@ -114,8 +114,8 @@ export const SEARCH_WORDS: Record<BuiltInCategoryId, string> = {
     TPS, TVH, TVQ, taxes de vente`,
   "income-tax-payment": `income tax, instalment, CRA, CPP, corporate tax
     impôt, acomptes provisionnels, ARC, Revenu Québec, RRQ`,
-  "not-deductible": `not deductible, fines, tickets, parking ticket, penalty, commuting, clothes, clothing, ordinary clothes, gym dues, gym membership, golf dues, meals alone, haircut, donation, life insurance
-    non déductible, amendes, contraventions, pénalité, vêtements, golf, abonnement au gym, don, assurance vie`,
+  "not-deductible": `not deductible, fines, tickets, parking ticket, penalty, commuting, clothes, clothing, ordinary clothes, gym dues, gym membership, golf dues, meals alone, groceries, daycare, RRSP, haircut, donation, life insurance
+    non déductible, amendes, contraventions, pénalité, vêtements, golf, abonnement au gym, don, épicerie, garderie, REER, assurance vie`,
 };
 
 /** Words whose category depends on what the cost was for. */
