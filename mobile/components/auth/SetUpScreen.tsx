@@ -25,6 +25,7 @@ export function SetUpScreen() {
           text={t(`auth.unreadableBecause.${problem}`)}
         >
           <Button label={t("common.retry")} onPress={startSession} />
+          {problem === "storage" && <Button kind="danger" label={t("auth.eraseAndSignOut")} onPress={signOut} />}
         </NothingHere>
       </Screen>
     );

@@ -19,7 +19,7 @@ interface Props extends FieldProps {
   onChange: (categoryId: string) => void;
 }
 
-/** A form's field that opens the picker. It is a button named "Category: Office". */
+/** A form's field that opens the picker. It is a button named "Category: Office, 8810". */
 export function CategoryField({ value, subject, onChange, ...field }: Props) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
@@ -39,7 +39,7 @@ export function CategoryField({ value, subject, onChange, ...field }: Props) {
   };
   return (
     <Field {...field}>
-      <Tappable label={`${field.label}: ${[shown, refund].filter(Boolean).join(", ")}`} onPress={open}>
+      <Tappable label={`${field.label}: ${[shown, refund, line].filter(Boolean).join(", ")}`} onPress={open}>
         <FieldBox invalid={Boolean(field.error)}>
           <View style={styles.contents}>
             {category && <Icon name={CATEGORY_ICONS[category.builtInId]} size={18} />}

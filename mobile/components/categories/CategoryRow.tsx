@@ -31,7 +31,7 @@ export const CategoryRow = memo(function CategoryRow(props: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const nameOf = useCategoryNames();
-  const { line, inWords } = useFormLine(category);
+  const { line } = useFormLine(category);
   const row = useRef<View>(null);
 
   useEffect(() => {
@@ -56,7 +56,7 @@ export const CategoryRow = memo(function CategoryRow(props: Props) {
           icon={isChosen ? "checkmark" : CATEGORY_ICONS[category.builtInId]}
           title={name}
           detail={detail}
-          spokenLabel={[name, detail, inWords, isChosen && t("categories.chosen")].filter(Boolean).join(", ")}
+          spokenLabel={[name, detail, line, isChosen && t("categories.chosen")].filter(Boolean).join(", ")}
           selected={highlighted || isChosen}
           trailing={!onExplain && lineNumber}
           onPress={() => props.onPress(category)}
@@ -71,7 +71,11 @@ export const CategoryRow = memo(function CategoryRow(props: Props) {
         />
       )}
       {onExplain && (
-        <Tappable label={t("categories.explain", { name })} onPress={() => onExplain(category)} style={styles.explain}>
+        <Tappable
+          label={`${t("categories.explain", { name })} ${line}`.trim()}
+          onPress={() => onExplain(category)}
+          style={styles.explain}
+        >
           {lineNumber}
           <Icon name="information-circle-outline" size={18} tone="secondary" />
         </Tappable>

@@ -1,9 +1,12 @@
 import { Stack } from "expo-router";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { useIsWide } from "@/lib/hooks/use-is-wide";
 import { BackgroundWork } from "./BackgroundWork";
 import { pageLayout } from "./screen-layout";
 import { Sidebar } from "./Sidebar";
+
+// A browser lays out nothing under an ordinary page. A list there would draw all its rows, and again on the way back.
+const PAGE_OPTIONS = { headerShown: false, presentation: Platform.OS === "web" ? "transparentModal" : "card" } as const;
 
 /** Everything that a signed-in user with a business sees. */
 export function AppFrame() {
@@ -13,7 +16,7 @@ export function AppFrame() {
       <BackgroundWork />
       {isWide && <Sidebar />}
       <View style={styles.screens}>
-        <Stack screenLayout={pageLayout} screenOptions={{ headerShown: false }} />
+        <Stack screenLayout={pageLayout} screenOptions={PAGE_OPTIONS} />
       </View>
     </View>
   );

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { DialogHost } from "@/components/ui/DialogHost";
 import { ICON_FONT } from "@/components/ui/Icon";
+import { listenForBrowserBack } from "@/components/ui/use-browser-back-guard";
 import { clearSharedFiles } from "@/lib/device/share-file";
 import { useReminderSchedule } from "@/lib/reminders/use-reminders";
 import { useBooksStatus } from "@/lib/store/books";
@@ -13,6 +14,7 @@ import { TYPEFACES } from "@/lib/theme/tokens";
 import { Appearance } from "./Appearance";
 
 void SplashScreen.preventAutoHideAsync();
+listenForBrowserBack();
 
 /** Leads to sign-in, set-up or the app, whichever the session and the books call for. */
 export function RootFrame() {

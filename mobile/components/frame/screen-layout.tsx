@@ -9,10 +9,10 @@ function WithPresence({ children }: { children: ReactElement }) {
 
 // These wrap each screen of a navigator, so that what it reads from the store pauses while it is out of view.
 
-export const pageLayout = ({ children }: { children: ReactElement }) => <WithPresence>{children}</WithPresence>;
-
 export const tabLayout = ({ children }: { children: ReactElement }) => (
   <WithPresence>
     <HiddenOutOfView>{children}</HiddenOutOfView>
   </WithPresence>
 );
+
+export const pageLayout = tabLayout;

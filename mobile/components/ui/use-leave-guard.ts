@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { goBack } from "@/lib/navigation/destinations";
 import { confirm } from "./dialogs";
+import { useBrowserBackGuard } from "./use-browser-back-guard";
 
 /** Asks before a screen with unsaved changes is left. Returns a way to leave without asking, for after a save. */
 export function useLeaveGuard(hasUnsavedChanges: boolean): (leave?: () => void) => void {
@@ -21,6 +22,8 @@ export function useLeaveGuard(hasUnsavedChanges: boolean): (leave?: () => void) 
     };
     if (mayLeave.current || (await confirm(question))) navigation.dispatch(data.action);
   });
+
+  useBrowserBackGuard(hasUnsavedChanges);
 
   useEffect(() => {
     if (Platform.OS !== "web" || !hasUnsavedChanges) return;

@@ -12,12 +12,18 @@ export interface Preferences {
   remindToSort: boolean;
 }
 
+// On a full disk a choice still holds until the app is closed.
+const storage = {
+  ...AsyncStorage,
+  setItem: (key: string, value: string) => AsyncStorage.setItem(key, value).catch(() => undefined),
+};
+
 export const usePreferences = create<Preferences>()(
   persist(
     (): Preferences => ({ language: "system", appearance: "system", remindOfDeadlines: true, remindToSort: true }),
     {
       name: "preferences",
-      storage: createJSONStorage(() => AsyncStorage),
+      storage: createJSONStorage(() => storage),
     },
   ),
 );

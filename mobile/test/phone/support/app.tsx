@@ -73,7 +73,7 @@ export async function openBooks(records = {}, location?: string) {
 
 export async function press(name, role = "button") {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await act(async () => void fireEvent.press(control));
 }
 
 export async function fill(label, text) {
