@@ -15,10 +15,10 @@ import {
   text,
   working,
 } from "./support";
+import { rowOf, sortAsBusiness } from "./support/lists";
 
 const sample = (name) => join(__dirname, "../core/test/statements/fixtures", name);
 const typed = (...lines) => ({ name: "statement.csv", mimeType: "text/csv", buffer: Buffer.from(lines.join("\n")) });
-const rowOf = (page, title) => button(page, new RegExp(`^${title},`));
 
 async function pick(page, file, label = "Choose a file") {
   const [chooser] = await Promise.all([page.waitForEvent("filechooser"), button(page, label).click()]);
@@ -46,13 +46,7 @@ test("a statement is previewed, imported and sorted, and reaches the report and 
   await button(page, "Import 6 transactions").click();
   await expect(text(page, "6 to sort")).toBeVisible();
 
-  const sheet = page.getByRole("dialog").first();
-  await swipe(rowOf(page, "Northwind Studio.*"), "right");
-  await expect(sheet.getByRole("checkbox", { name: /^Includes \$260.00 HST/ })).toBeChecked();
-  await button(sheet, /^Fees(,|$)/)
-    .first()
-    .click();
-  await expect(sheet).toHaveCount(0);
+  await sortAsBusiness(page, "Northwind Studio.*", "Fees");
   await swipe(rowOf(page, "Tim Hortons").first(), "left");
   await expect(text(page, "4 to sort")).toBeVisible();
 
