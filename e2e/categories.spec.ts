@@ -1,0 +1,85 @@
+import { aBusiness, aTransaction, button, expect, expectAccessible, field, goTo, swipe, test, text } from "./support";
+import { aBankRow, expectSaved, rowOf, sheetOf } from "./support/lists";
+
+const bankRow = (description, fields = {}) => aBankRow(description, { id: "row", date: "2027-01-05", ...fields });
+
+async function openSheet(page, title) {
+  await swipe(rowOf(page, title), "right");
+  return sheetOf(page);
+}
+
+test("the picker suggests, follows the occupation, and opens kinds only by the chevron", async ({
+  page,
+  openBooks,
+}) => {
+  const business = aBusiness({ occupation: "designer" });
+  const { token } = await openBooks({ business, transactions: [bankRow("PETROCAN-2808 TORONTO ON")] });
+  const sheet = await openSheet(page, "Petro-Canada");
+  await expect(sheet.getByRole("heading", { level: 2 })).toContainText(["Suggested", "Common for designers"]);
+  await expect(button(sheet, /^Fuel, Gas/)).toHaveCount(1);
+  await expect(button(sheet, /^Sales, Refund/)).toHaveCount(1);
+  await button(sheet, "Kinds of Vehicle").click();
+  await expect(button(sheet, /^Business parking,/)).toHaveCount(1);
+  await button(sheet, /^Vehicle,/).click();
+  await expectSaved(page, token, "row").toMatchObject({ categoryId: "vehicle" });
+});
+
+test("a word's homes stand side by side, and guidance leads to the right one", async ({ page, openBooks }) => {
+  const { token } = await openBooks({ transactions: [bankRow("ACME")] });
+  const sheet = await openSheet(page, "Acme");
+  await field(sheet, "Search categories").fill("insurence");
+  await expect(button(sheet, /^(Insurance|Home insurance|Vehicle insurance),/)).toHaveCount(3);
+  await field(sheet, "Search categories").fill("électricité");
+  await button(sheet, /About Home electricity/).click();
+  await button(page, /^Internet and phone/).click();
+  await button(page, "Choose Telephone and utilities").click();
+  await expectSaved(page, token, "row").toMatchObject({ categoryId: "telephone-utilities" });
+});
+
+test("$500 in Office asks whether it is equipment", async ({ page, openBooks }) => {
+  const { token } = await openBooks({ transactions: [bankRow("STAPLES #212", { amountCents: 50_000 })] });
+  const sheet = await openSheet(page, "Staples");
+  await button(sheet, /^Office,/)
+    .first()
+    .click();
+  await button(page, "Yes, it is equipment").click();
+  await expectSaved(page, token, "row").toMatchObject({ categoryId: "equipment" });
+});
+
+test("a category of one's own is added from the guide, and a name in use is refused", async ({ page, openBooks }) => {
+  await openBooks();
+  await goTo(page, "More");
+  await button(page, /^Categories/).click();
+  await button(page, /^Supplies,/).click();
+  await expect(text(page, "T2125 line 8811")).toBeVisible();
+  await expectAccessible(page);
+  await button(page, "Add your own under this one").click();
+  await field(page, "Name").fill("travel");
+  await button(page, "Save").click();
+  await expect(text(page, "A category already has this name.")).toBeVisible();
+  await field(page, "Name").fill("Glazes");
+  await button(page, "Save").click();
+  await expect(button(page, /^Glazes, Counts as Supplies/)).toBeVisible();
+});
+
+test("it is renamed, hidden, and deleted by moving its transactions", async ({ page, openBooks }) => {
+  const updatedAt = "2026-01-01T00:00:00.000Z";
+  const { token } = await openBooks({
+    categories: [{ id: "glazes", label: "Glazes", kind: "expense", formLine: "8811", parentId: "supplies", updatedAt }],
+    transactions: [aTransaction({ id: "row", categoryId: "glazes" })],
+  });
+  await goTo(page, "More");
+  await button(page, /^Categories/).click();
+  await button(page, /^Glazes,/).click();
+  await button(page, "Rename").click();
+  await field(page, "Name").fill("Clay");
+  await button(page, "Save").click();
+  await button(page, /^Hide from the picker/).click();
+  await expect(button(page, /^Show in the picker/)).toBeVisible();
+  await button(page, "Delete category").click();
+  await expect(text(page, "Delete Clay?")).toBeVisible();
+  await button(page, "Move to another category…").click();
+  await button(sheetOf(page), /^Materials and goods for resale,/).click();
+  await expectSaved(page, token, "row").toMatchObject({ categoryId: "materials" });
+  await expect(button(page, /^Clay,/)).toHaveCount(0);
+});
