@@ -32,7 +32,7 @@ const NAME = blankOr(shortText);
 const DAY = blankOr(calendarDay);
 const YEAR = blankOr(z.string().transform(Number).pipe(RULES.acquiredYear.unwrap().unwrap()));
 
-export interface RecordOutcome {
+interface RecordOutcome {
   readonly record: RecordDraft;
   /** The record that this one replaces, with its new last day, and its trips after that day, which move to this one. */
   readonly replaced: { readonly record: UseRecord; readonly movedTrips: readonly Trip[] } | null;
@@ -99,12 +99,7 @@ function readTotalKm({ answers, typed, read, refuse }: Form) {
   return { totalQty, openingOdometer, closingOdometer };
 }
 
-function readVehicle(
-  form: Form,
-  saved: UseRecord | undefined,
-  loggedKm: number,
-  today: Day,
-): Partial<RecordDraft> {
+function readVehicle(form: Form, saved: UseRecord | undefined, loggedKm: number, today: Day): Partial<RecordDraft> {
   const { place, answers, typed, read, refuse } = form;
   const { usesLogbook, passenger } = answers;
   const { totalQty, ...readings } = readTotalKm(form);

@@ -48,5 +48,10 @@ const HomeAndVehicle = memo(function HomeAndVehicle({ kind, year }: { kind?: Use
       </Screen>
     );
   }
-  return (<><LeaveGuard hasUnsaved={drafts.unsaved.length > 0} /><RecordPage books={books} drafts={drafts} records={records} shown={shown} onTurn={setTurn} /></>);
+  return (
+    <>
+      <LeaveGuard hasUnsaved={drafts.unsaved.length > 0} />
+      <RecordPage books={books} drafts={drafts} records={records} shown={shown} onTurn={setTurn} />
+    </>
+  );
 });

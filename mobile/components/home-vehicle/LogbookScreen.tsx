@@ -1,7 +1,7 @@
 import { type Logbook, logbookCsv, logbookOf } from "@tracker/core/business-use/logbook";
 import type { VehiclePlace } from "@tracker/core/business-use/trip-form";
 import { Redirect } from "expo-router";
-import { memo, useCallback, useDeferredValue } from "react";
+import { useCallback, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { RowList } from "@/components/transactions/RowList";
 import { Button } from "@/components/ui/Button";
@@ -31,7 +31,7 @@ export function LogbookScreen() {
   return vehicle ? <VehicleLogbook vehicle={vehicle} /> : <Redirect href="/home-vehicle?kind=vehicle" />;
 }
 
-const VehicleLogbook = memo(function VehicleLogbook({ vehicle }: { vehicle: VehiclePlace }) {
+function VehicleLogbook({ vehicle }: { vehicle: VehiclePlace }) {
   const { t } = useTranslation();
   const books = useBooks();
   const isComplete = useBooksStatus(({ complete }) => complete);
@@ -48,8 +48,8 @@ const VehicleLogbook = memo(function VehicleLogbook({ vehicle }: { vehicle: Vehi
     }
   }
 
-  // The total shows first, and the trips a frame later.
-  const rows = useDeferredValue(logbook.rows, NO_ROWS);
+  // On opening, the total shows first, and the trips a frame later.
+  const rows = useDeferredValue(true, false) ? logbook.rows : NO_ROWS;
   const firstRows = useCallback((count: number) => rows.slice(0, count), [rows]);
   const renderRow = useCallback(
     ({ item }: { item: Row }) =>
@@ -89,4 +89,4 @@ const VehicleLogbook = memo(function VehicleLogbook({ vehicle }: { vehicle: Vehi
       )}
     </Screen>
   );
-});
+}

@@ -5,7 +5,7 @@ import { useState } from "react";
 import { useFormat } from "@/lib/i18n/format";
 
 /** Only what was typed, so that the other fields follow the saved record when the logbook or another device changes it. */
-export interface UnsavedForm {
+interface UnsavedForm {
   readonly place: RecordPlace;
   readonly typed: Partial<RecordAnswers>;
 }
