@@ -75,7 +75,8 @@ test("the browser's Back asks too, and a double tap on Save goes back only once"
   await page.evaluate("history.back()");
   await button(page, "Keep editing").click();
   await expect(field(page, "Description")).toHaveValue("Toner");
-  await button(page, "Save").evaluate((save: HTMLElement) => [save.click(), save.click()]);
+  // On a timer, so that the app runs under the page's security policy and not the test tool's.
+  await button(page, "Save").evaluate((save: HTMLElement) => setTimeout(() => [save.click(), save.click()]));
   await expect(button(page, /^Toner, /)).toBeVisible();
   await expect(page.getByRole("heading", { level: 1 })).toHaveText("Transactions");
 
