@@ -18,6 +18,7 @@ test("the picker suggests, follows the occupation, and opens kinds only by the c
   await expect(sheet.getByRole("heading", { level: 2 })).toContainText(["Suggested", "Common for designers"]);
   await expect(button(sheet, /^Fuel, Gas/)).toHaveCount(1);
   await expect(button(sheet, /^Sales, Refund/)).toHaveCount(1);
+  expect((await sheet.getByRole("heading", { name: "Petro-Canada" }).boundingBox()).y).toBeGreaterThan(100);
   await button(sheet, "Kinds of Vehicle").click();
   await expect(button(sheet, /^Business parking,/)).toHaveCount(1);
   await button(sheet, /^Vehicle,/).click();
@@ -29,6 +30,7 @@ test("a word's homes stand side by side, and guidance leads to the right one", a
   const sheet = await openSheet(page, "Acme");
   await field(sheet, "Search categories").fill("insurence");
   await expect(button(sheet, /^(Insurance|Home insurance|Vehicle insurance),/)).toHaveCount(3);
+  await expectAccessible(page);
   await field(sheet, "Search categories").fill("électricité");
   await button(sheet, /About Home electricity/).click();
   await button(page, /^Internet and phone/).click();
@@ -82,4 +84,19 @@ test("it is renamed, hidden, and deleted by moving its transactions", async ({ p
   await button(sheetOf(page), /^Materials and goods for resale,/).click();
   await expectSaved(page, token, "row").toMatchObject({ categoryId: "materials" });
   await expect(button(page, /^Clay,/)).toHaveCount(0);
+});
+
+test.describe("on a wide screen", () => {
+  test.use({ viewport: { width: 1280, height: 800 } });
+
+  test("typing searches, the arrows move and Enter picks", async ({ page, openBooks }) => {
+    const { token } = await openBooks({ transactions: [bankRow("ACME")] });
+    await rowOf(page, "Acme").waitFor();
+    await page.keyboard.press("ArrowRight");
+    await expect(field(sheetOf(page), "Search categories")).toBeFocused();
+    await page.keyboard.type("rent");
+    await page.keyboard.press("ArrowDown");
+    await page.keyboard.press("Enter");
+    await expectSaved(page, token, "row").toMatchObject({ categoryId: "home-rent" });
+  });
 });

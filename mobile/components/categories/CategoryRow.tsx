@@ -33,9 +33,13 @@ export const CategoryRow = memo(function CategoryRow(props: Props) {
   const nameOf = useCategoryNames();
   const { line } = useFormLine(category);
   const row = useRef<View>(null);
+  const wasHighlighted = useRef(highlighted);
 
   useEffect(() => {
-    if (highlighted && Platform.OS === "web")
+    // A row that starts highlighted is at the top, and scrolling to it would shift a sheet that is still opening.
+    const gainedHighlight = highlighted && !wasHighlighted.current;
+    wasHighlighted.current = highlighted;
+    if (gainedHighlight && Platform.OS === "web")
       (row.current as unknown as HTMLElement).scrollIntoView({ block: "nearest" });
   }, [highlighted]);
 

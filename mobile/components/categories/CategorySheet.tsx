@@ -106,7 +106,7 @@ export function CategorySheet({ title, amountCents, subject, selectedId, exclude
         ) : null}
         <IconButton label={t("common.close")} icon="close" onPress={onClose} />
       </View>
-      <CategorySearch value={typed} onChangeText={search} autoFocus={isWide} />
+      <CategorySearch value={typed} onChangeText={search} takesFocus={isWide} />
       {isHeaderFixed && header}
     </>
   );

@@ -21,23 +21,23 @@ export function HomeTile({ category, highlighted, isRefund, onPress }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const name = useCategoryNames()(category.id);
-  const { line, inWords } = useFormLine(category);
+  const { line } = useFormLine(category);
   const place = category.group === "home" || category.group === "vehicle" ? category.group : "business";
   const title = t(`categories.homes.${place}`);
   const refund = isRefund && t("categories.refund");
   return (
     <Tappable
-      label={[name, refund, title, inWords].filter(Boolean).join(", ")}
+      label={[name, refund, line, title].filter(Boolean).join(", ")}
       onPress={() => onPress(category)}
       style={[styles.tile, highlighted && styles.highlighted]}
     >
-      <Icon name={ICONS[place]} size={24} />
-      <AppText variant="rowTitle" style={styles.centred}>
-        {title}
-      </AppText>
       <AppText variant="small" tone="secondary" style={styles.centred}>
         {[name, refund, line].filter(Boolean).join("\n")}
       </AppText>
+      <AppText variant="rowTitle" style={styles.centred}>
+        {title}
+      </AppText>
+      <Icon name={ICONS[place]} size={24} />
     </Tappable>
   );
 }
@@ -46,7 +46,9 @@ const useStyles = themedStyles((palette) => ({
   tile: {
     flexGrow: 1,
     alignItems: "center",
-    justifyContent: "flex-start",
+    // The category's name comes first for a screen reader, and last for the eye.
+    flexDirection: "column-reverse",
+    justifyContent: "flex-end",
     gap: 2,
     paddingVertical: SPACE.md,
     paddingHorizontal: 2,

@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "@/lib/theme/styles";
 import { SPACE } from "@/lib/theme/tokens";
 
-const SNAP_POINTS = ["90%"];
+const SNAP_POINTS = ["88%"];
 const SLIDE = { duration: 180 };
 /** In a browser, animations and gestures share the thread that draws the rows, and would hold them up. */
 const IS_NATIVE = Platform.OS !== "web";

@@ -4,6 +4,7 @@ import type { Subject } from "@tracker/core/categories/suggest";
 import { ask } from "@/components/ui/dialogs";
 import { i18n } from "@/lib/i18n";
 import { currentFormat } from "@/lib/i18n/format";
+import { categoryName } from "@/lib/transactions/wording";
 
 /** The id to record for a pick: a costly Office or Supplies purchase is asked about first. Null on Cancel. */
 export async function settleCategory(
@@ -11,7 +12,7 @@ export async function settleCategory(
   subject: Pick<Subject, "amountCents" | "direction"> | null,
 ): Promise<string | null> {
   if (!subject || !mayBeEquipment(category, subject)) return category.id;
-  const name = category.own?.label ?? i18n.t(`categories.names.${category.builtInId}`);
+  const name = categoryName(category);
   return ask({
     title: i18n.t("categories.equipment.title"),
     message: i18n.t("categories.equipment.message", { amount: currentFormat().money(subject.amountCents) }),
