@@ -41,6 +41,11 @@ module.exports = defineConfig(
   { files: ["mobile/{app,components}/**"], rules: { "max-lines": ["error", 300] } },
   {
     files: tests,
-    rules: { "@typescript-eslint/no-require-imports": "off", "@typescript-eslint/no-explicit-any": "off" },
+    rules: {
+      "@typescript-eslint/no-require-imports": "off",
+      "@typescript-eslint/no-explicit-any": "off",
+      // Playwright reads a fixture's needs from its first parameter, even when there are none.
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
+    },
   },
 );

@@ -2,7 +2,7 @@ import { Stack } from "expo-router";
 import { Platform, StyleSheet, View } from "react-native";
 import { useIsWide } from "@/lib/hooks/use-is-wide";
 import { BackgroundWork } from "./BackgroundWork";
-import { pageLayout } from "./screen-layout";
+import { screenLayout } from "./screen-layout";
 import { Sidebar } from "./Sidebar";
 
 // A browser lays out nothing under an ordinary page. A list there would draw all its rows, and again on the way back.
@@ -16,7 +16,7 @@ export function AppFrame() {
       <BackgroundWork />
       {isWide && <Sidebar />}
       <View style={styles.screens}>
-        <Stack screenLayout={pageLayout} screenOptions={PAGE_OPTIONS} />
+        <Stack screenLayout={screenLayout} screenOptions={PAGE_OPTIONS} />
       </View>
     </View>
   );

@@ -2,14 +2,14 @@ import { Tabs } from "expo-router/js-tabs";
 import { BottomTabs } from "@/components/ui/BottomTabs";
 import { useArrivalFromOnboarding } from "@/lib/navigation/arrival";
 import { useReminderTaps } from "@/lib/reminders/use-reminders";
-import { tabLayout } from "./screen-layout";
+import { screenLayout } from "./screen-layout";
 
 export function MainTabs() {
   useArrivalFromOnboarding();
   useReminderTaps();
   return (
     <Tabs
-      screenLayout={tabLayout}
+      screenLayout={screenLayout}
       screenOptions={{ headerShown: false }}
       tabBar={({ state }) => {
         const name = state.routes[state.index]?.name;

@@ -7,12 +7,9 @@ function WithPresence({ children }: { children: ReactElement }) {
   return <ViewPresenceContext value={useNavigation()}>{children}</ViewPresenceContext>;
 }
 
-// These wrap each screen of a navigator, so that what it reads from the store pauses while it is out of view.
-
-export const tabLayout = ({ children }: { children: ReactElement }) => (
+/** Wraps each screen of a navigator, so that it is hidden, and its reading of the store paused, while out of view. */
+export const screenLayout = ({ children }: { children: ReactElement }) => (
   <WithPresence>
     <HiddenOutOfView>{children}</HiddenOutOfView>
   </WithPresence>
 );
-
-export const pageLayout = tabLayout;
