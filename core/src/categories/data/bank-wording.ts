@@ -46,7 +46,7 @@ banking, mobile, debit, credit, memo, free, virement, vir, envoye, recu, de, mb,
 
 /** Card processors that put their own mark before the shop's name. */
 export const PROCESSOR =
-  /^(?:(sq|squ|tst|paypal|pp|sp|py|pay|pt|in|ls|zettle|iz|ztl|sumup|clv|cko|fs|wpy|stripe|sqsp|msp|dnh|eb|bam|act|ic|2co|dri|paddle\.net|wl|pmt|nbx|vbs|lsp|mnr|cpi|ssp|spo|snp|tt|ms|at|tm|pos|gp|bt|sf|dd|wf|fsp|hlc)\s?[*_]|(sq|sp|ls|tst|paypal)[ -](?=\S))\s*/i;
+  /^(?:(sq|squ|tst|paypal|pp|sp|py|pay|pt|in|ls|zettle|iz|ztl|sumup|clv|cko|fs|wpy|stripe|sqsp|msp|dnh|eb|bam|act|ic|2co|dri|paddle\.net|wl|pmt|nbx|vbs|lsp|mnr|cpi|ssp|spo|snp|tt|ms|at|tm|pos|gp|bt|sf|dd|wf|fsp|hlc|vesta|bkg|fh)\s?[*_]|(sq|sp|ls|tst|paypal)[ -](?=\S))\s*/i;
 
 /** Company forms and banks' tags after a name. */
 export const TRAILING_WORDS = `

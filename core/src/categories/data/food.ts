@@ -13,7 +13,7 @@ Second Cup, Blenz, Waves Coffee, JJ Bean, Good Earth, Balzac's, Bridgehead, Arom
 Coffee Culture, Robin's Donuts|~robins, Timothy's, Van Houtte, Café Dépôt, Presse Café, Java U, Première Moisson,
 Au Pain Doré, Williams Fresh, Serious Coffee, Trees Organic, 49th Parallel, Phil & Sebastian, Monogram Coffee, Deville Coffee,
 Columbus Café, Pret A Manger, Krispy Kreme, Cinnabon, BeaverTails|queues de castor, Kernels, Mr. Pretzels, Mr. Puffs,
-Baskin-Robbins, Marble Slab, Cold Stone, Menchie's, Yogen Früz, Chocolats Favoris, Chocolato, La Diperie, Demetres,
+Baskin-Robbins, Ben & Jerry's, Häagen-Dazs, Carrabba's, McKibbin's, D'Arcy McGee's, Guu, Marble Slab, Cold Stone, Menchie's, Yogen Früz, Chocolats Favoris, Chocolato, La Diperie, Demetres,
 Booster Juice, Jugo Juice, Orange Julius, Freshii, Chatime, Gong Cha, CoCo Fresh|~coco, The Alley, Sharetea, Presotea,
 Real Fruit, Kung Fu Tea, Machi Machi, Tiger Sugar, Yi Fang, Xing Fu Tang, Heytea, Uncle Tetsu, Paris Baguette, Cobs Bread,
 Mr. Sub, Quiznos, Firehouse Subs, Jersey Mike's, Jimmy John's, Pita Pit, Extreme Pita, Pita Land, Osmow's, Lazeez,

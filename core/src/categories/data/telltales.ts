@@ -25,7 +25,7 @@ frais dinteret, frais dinterets, frais de credit, interet sur, interets sur`,
   transfer: `
 payment thank you, payment received, thank you for your payment, paiement merci, paiement recu, votre paiement, paiement caisse, pre authorized payment thank, automatic payment, autopay payment,
 mastercard, mastercd, inter fi fund, find save, auto transfer, credit card payment, credit card pmt, credit card pay, crd card, card payment, cc payment, visa payment, mastercard payment, paiement carte, paiement de carte, credit card loc pay, ~credit card, ~payment, ~paiement,
-tfr to, tfr fr, ssv to, ssv from, pts to, pts frm, pts from, payment merci, pymt thank you, internet deposit from, internet withdrawal to, transfer to account, transfer from account, money transfer out of the account, money transfer into the account, trsf, internet transfer, online transfer, online banking transfer, account transfer, funds transfer, transfer between, transfer to savings, transfer from savings, transfer to chequing, transfer from chequing,
+tfr to, tfr fr, ssv to, ssv from, pts to, pts frm, pts from, payment merci, pymt thank you, internet deposit from, internet withdrawal to, transfer to account, transfer from account, money transfer out of the account, money transfer into the account, trsf, tsf, internet transfer, online transfer, online banking transfer, account transfer, funds transfer, transfer between, transfer to savings, transfer from savings, transfer to chequing, transfer from chequing,
 transfer to credit, www transfer, www tfr, mb transfer, pc transfer, customer transfer, br to br, balance transfer, ~transfer, ~transfer in, ~transfer out, ~virement, virement entre folios, virement acces d`,
   "sales-tax-payment": `gst, hst, gst hst, tps tvq, tvq, qst, gst p, sales tax, cra gst, cra hst, canada revenue gst`,
   "income-tax-payment": `
@@ -47,15 +47,19 @@ creperie, crepe, crepes, waffle, waffles, pancake, dessert, desserts, gelato, ge
 sandwich, sandwiches, sandwicherie, subs, panini, salad, salads, soup, poke, poutine, poutinerie, patate, frites, fries, fish and chips, fish chips, oyster, seafood, wings, chicken, poulet, ribs, hot dog, schnitzel, pasta, spaghetti,
 taco, tacos, burrito, burritos, mexican, empanadas, arepa, churrasqueira, tapas, pita, falafel, donair, doner, kebab, kabob, kabab, gyro, gyros, souvlaki, greek, lebanese, mediterranean, jerk, roti,
 curry, tandoori, biryani, dosa, masala, tikka, dhaba, chaat, momo, thai, pho, banh mi, viet, vietnamese, saigon, noodle, noodles, nouilles, dumpling, dumplings, dim sum, wok, hot pot, congee, szechuan, sichuan, hakka, bao, wonton,
-japanese, teriyaki, bento, udon, katsu, yakitori, korean, tofu, cinema, cinemas`,
+japanese, teriyaki, bento, udon, katsu, yakitori, korean, tofu, cinema, cinemas,
+seafo, seafoo, ice cre, ice crea, steakh, dumpl, sandwi, breakf, taver, brewin, cateri, caterin, mexica, dejeunette, refreshment, refreshme,
+italian, italiano, italiana, mongolian, cantonese, shanghai, chongqing, chinese food, indian food, ethiopian, filipino, malaysian, punjabi, vegan, vegetarian,
+satay, onigiri, sashimi, tempura, teppanyaki, donburi, bibimbap, laksa, rice bowl, rice noodle, naan, samosa, karahi, paan, mezze, hummus, pierogi, perogy, nachos, quesadilla, tortilla, pupusa,
+croissant, muffin, scone, latte, mocha, cappuccino, gelati, cidery, cocktail, cocktails, buvette, cabane a sucre, sous marin, smoked meat, bites, flavours, supper, luncheonette, drive in, drive thru`,
   travel: `
-taxi, taxis, taxicab, cab, cabs, limo, limousine, hotel, hotels, motel, inn, suites, hostel, auberge, resort, airlines, airline, airways, air lines, transit, ferry, ferries, traversier, shuttle, railway, bus, bus lines, coach lines, transi,
+taxi, taxis, taxicab, cab, cabs, limo, limousine, hotel, hotels, motel, inn, suites, hostel, guesthouse, guest house, bed and breakfast, gite, auberge, resort, airlines, airline, airways, air lines, transit, ferry, ferries, traversier, shuttle, railway, bus, bus lines, coach lines, transi,
 car rental, rent a car, location dauto, car share, societe de transport, flight, train ticket, bus ticket, travel, voyages`,
   "vehicle-fuel": `gas, gasoline, essence, fuel, fuels, petro, petroleum, petrole, diesel, truck stop`,
   "vehicle-repairs": `tire, tires, pneu, pneus, lube, muffler, silencieux, automotive, mechanic, mecanique, collision, carrosserie, transmission, brake, brakes, windshield, towing, remorquage, detailing, auto centre, auto care`,
   "vehicle-licence": `immatriculation, licence plate, license plate, plate renewal`,
   "vehicle-parking": `parki, parkin, prkg, park lot, parkng`,
-  vehicle: `toll, tolls, peage`,
+  vehicle: `toll, tolls, peage, toll bridge, bridge authority, bridge commission`,
   "vehicle-lease": `auto lease, car lease, vehicle lease`,
   insurance: `insurance, insur, insure, assurance, assurances, ins ass, ins`,
   "telephone-utilities": `telecom, wireless, mobility, mobilite, internet services, broadband, cablevision, cell phone, phone bill`,
@@ -67,7 +71,7 @@ car rental, rent a car, location dauto, car share, societe de transport, flight,
   materials: `art supply, art supplies, lumber, plywood, building supplies, building supply`,
   delivery: `courier, couriers, messagerie, freight, shipping, postage`,
   "legal-accounting": `
-llp, law office, law firm, law corp, lawyer, lawyers, barrister, barristers, solicitor, solicitors, legal, notary, notaire, notaires, avocat, avocats, accounting, accountant, accountants, cpa, comptable, comptables, comptabilite, bookkeeping, tax services`,
+llp, law office, law firm, law corp, lawyer, lawyers, barrister, barristers, solicitor, solicitors, legal, notary, notaire, notaires, avocat, avocats, accounting, accountant, accountants, cpa, comptable, comptables, comptabilite, bookkeeping, tax services, tax service, tax solutions, tax preparation, tax prep`,
   licences: `chamber of commerce, chambre de commerce, board of trade, real estate board, business licence, business license, association of, ordre des, union dues`,
   rent: `coworking, self storage, mini storage, mini entrepot, office rent, studio rent, studio rental, desk fee`,
   training: `continuing education, continuing studies, formation continue, first aid, webinar`,
@@ -76,7 +80,7 @@ llp, law office, law firm, law corp, lawyer, lawyers, barrister, barristers, sol
   "income-tax-payment": `cra, ccra, canada revenue, receiver general, revenu quebec, agence du revenu`,
   none: `
 supermarket, supermarche, grocery, grocer, epicerie, convenience, depanneur, liquor, pharmacy, pharmacie, dental, dentist, clinic, clinique, medical, physio, massage, salon, barber, nail, nails, lash, brow, beauty, hair,
-e juice, ecigs, essence of, flowers, florist, market, supermart, produce, butcher, meats, furniture, cabinets, appliance, kitchen stuff, spa, yoga, fitness, crossfit, bookstore, clothing, jewellery, tattoo, balance protection, rest stop, cannabis, vape, pet, veterinary, church, school, hospital`,
+e juice, ecigs, shoe, shoes, apparel, optical, museum, cultural, consulate, embassy, studio photo, essence of, flowers, florist, market, supermart, produce, butcher, meats, furniture, cabinets, appliance, kitchen stuff, spa, yoga, fitness, crossfit, bookstore, clothing, jewellery, tattoo, balance protection, rest stop, cannabis, vape, pet, veterinary, church, school, hospital`,
 };
 
 /** The last resort: letters that tell even in the middle of a word, as in "CAFECLUB" or "MRSUSHI". */
@@ -86,5 +90,6 @@ export const INSIDE_WORDS: readonly (readonly [RegExp, Verdict])[] = [
     "meals",
   ],
   [/\bparkin|parking\b|\bpkg\b/, "vehicle-parking"],
-  [/taxi\b|hotel|hostel/, "travel"],
+  [/taxi\b|hotel|hostel|aircab/, "travel"],
+  [/[a-z]\.(?:ai|dev)\b/, "software"],
 ];

@@ -14,7 +14,7 @@ Uber|ubr|ubertrip|uber trip|uber canada, Lyft, ~Hopp, Uride, Téo Taxi, Beck Tax
 PRESTO|~pres, Metrolinx, GO Transit, UP Express|union pearson, TTC, MiWay, YRT, OC Transpo, Grand River Transit|grt, ~HSR, Züm,
 TransLink, ~Compass|compass vending|compass account|compass card|compass web|compass autoload|compass retail|compass walk, BC Transit, Umo,
 Calgary Transit, Edmonton Transit|ets, Arc Transit|arc card, Winnipeg Transit|peggo, Halifax Transit, Metrobus,
-STM, STL, RTL, ~RTC|rtc quebec, STO, ~exo, ARTM, ~OPUS|chrono opus|carte opus, ~REM, BIXI, Bike Share, Mobi Bike, ~Lime|lime ride, Bird Canada, Neuron Mobility,
+STM, STL, RTL, ~RTC|rtc quebec, STO, ~exo, ARTM, ~OPUS|chrono opus|chrono recharge|carte opus, ~REM, BIXI, Bike Share, Mobi Bike, ~Lime|lime ride, Bird Canada, Neuron Mobility,
 MTA, Ventra, TfL, Communauto, Evo Car Share|evo car, Modo, Zipcar, car2go, Turo,
 Enterprise Rent-A-Car|enterprise rent|enterprise canada|~enterprise, Avis, Budget Rent A Car|budget rent|budget car|~budget, Hertz,
 National Car Rental|national car, Alamo, Thrifty Car|thrifty rent, Dollar Rent A Car, Discount Car, Sixt, Routes Car,

@@ -3,7 +3,7 @@ import type { NameTable } from "./table";
 export const VEHICLE: NameTable = {
   "vehicle-fuel": `
 Petro-Canada|petrocan|petro pass, Esso|imperial oil|circle k esso|couche tard esso|7 eleven esso, Shell, Ultramar, Husky, Chevron|chv,
-~Irving|irving oil|irving station|irving mainway|circle k irving|irving circle k|irving big stop, Mobil, Exxon|exxonmobil,
+~Irving|irving oil|irving station|irving mainway|circle k irving|circle k irvi|irving circle k|irving big stop, Mobil, Exxon|exxonmobil,
 ~Pioneer|pioneer stn|pioneer station|pioneer energy, Fas Gas, Race Trac, Centex, Domo, Canco, Super Save Gas, Tempo Gas, Mohawk Gas,
 MacEwen, Stinson, Mr. Gas, Drummond's Gas, Sunoco, Olco, Crevier, Harnois, ~Sonic, Eko, Pétro-T, Pétroles, Filgo, Super Gaz,
 Wilsons Gas, North Atlantic Petroleum, Gas King, Hughes Petroleum, UFA, Flying J, Texaco, ARCO, Citgo, Valero, ~BP, ~Gulf,
@@ -28,5 +28,5 @@ Crystal Glass, Krown, Rust Check, Antirouille, Ziebart, Mint Smartwash, Bubbles 
   "vehicle-licence": `SAAQ|societe de lassurance auto, ServiceOntario|mto rus|mto tsd|mto e|~mto, Access Nova Scotia, Motor Vehicle Registration, DriveTest`,
   vehicle: `
 407 ETR|etr 407|highway 407, CAA, BCAA, ~AMA|alberta motor, A25|pont a25, A30 Express|autoroute 30, MACPASS|halifax harbour bridge,
-Confederation Bridge, Cobequid Pass, E-ZPass, Peace Bridge, Ambassador Bridge, Blue Water Bridge, TReO`,
+Confederation Bridge|strait crossing, Cobequid Pass, E-ZPass, Peace Bridge, Ambassador Bridge, Blue Water Bridge, TReO`,
 };

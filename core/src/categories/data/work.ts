@@ -9,7 +9,7 @@ Microsoft|msft|msbill|office 365, Google Workspace|google gsuite|gsuite|google g
 Amazon Web Services|aws, Azure, DigitalOcean, Linode, Vultr, Heroku, Vercel, Netlify, Cloudflare, Render.com, Fly.io, Railway.app, Supabase, Hetzner, OVH, MongoDB,
 GitHub, GitLab, Atlassian, JetBrains, Docker, Replit, ~Cursor|cursor ai|cursor usage, Postman, Twilio, SendGrid, OpenAI|chatgpt, Anthropic|claude ai, Midjourney, Perplexity, ElevenLabs, OpenRouter,
 ~Zoom|zoom us|zoom com|zoom video, Slack, Dropbox, Box.com, Sync.com, Backblaze, WeTransfer, Notion, Evernote, Airtable, Asana, Trello, Monday.com, ClickUp, Basecamp, Todoist,
-Calendly, Acuity Scheduling, ~Loom, Otter.ai, Grammarly, Antidote|druide, DeepL, Zapier, Typeform, SurveyMonkey, Jotform, DocuSign, PandaDoc, HelloSign, Webex, GoToMeeting, TeamViewer,
+Calendly, Acuity Scheduling, ~Loom, Otter.ai, Grammarly, Overleaf, Antidote|druide, DeepL, Zapier, Typeform, SurveyMonkey, Jotform, DocuSign, PandaDoc, HelloSign, Webex, GoToMeeting, TeamViewer,
 1Password, LastPass, Bitwarden, Dashlane, NordVPN, ExpressVPN, Surfshark, ~Proton|protonmail|proton ag, Fastmail, ~Norton|nortonlifelock|norton antivirus, McAfee, Bitdefender, Malwarebytes, Avast, Setapp, Parallels,
 QuickBooks|intuit|qbooks, TurboTax, UFile, FreshBooks, Xero, ~Sage|sage software|sage 50, ~Wave|wave financial|waveapps|wave pro, Zoho, Dext, Wagepoint, Toggl, Clockify, MileIQ, Driversnote,
 HubSpot, Salesforce, Pipedrive, HoneyBook, Dubsado, Jobber, Follow Up Boss, Lone Wolf, BrokerBay, ShowingTime, Mindbody, Trainerize, WellnessLiving, Vagaro, Jane App, TrueCoach,
