@@ -1,5 +1,24 @@
 import { aBusiness, aTransaction, button, expect, expectAccessible, field, goTo, swipe, test, text } from "./support";
+import { chooseCategory, openAddForm } from "./support/entry";
 import { aBankRow, expectSaved, rowOf, sheetOf } from "./support/lists";
+
+const FORM_LINES = {
+  Advertising: "8521",
+  "Meals and entertainment": "8523",
+  Insurance: "8690",
+  Interest: "8710",
+  Office: "8810",
+  Supplies: "8811",
+  "Legal and accounting": "8860",
+  Rent: "8910",
+  Travel: "9200",
+  "Telephone and utilities": "9220",
+  Vehicle: "9281",
+  "Home office": "9945",
+  Other: "9270",
+  Sales: "8000",
+  Fees: "8000",
+};
 
 const bankRow = (description, fields = {}) => aBankRow(description, { id: "row", date: "2027-01-05", ...fields });
 
@@ -7,6 +26,16 @@ async function openSheet(page, title) {
   await swipe(rowOf(page, title), "right");
   return sheetOf(page);
 }
+
+test("each of the tax form's main lines is picked in one tap", async ({ page, openBooks }) => {
+  test.slow();
+  await openBooks();
+  await openAddForm(page);
+  for (const [name, line] of Object.entries(FORM_LINES)) {
+    await chooseCategory(page, name);
+    await expect(button(page, new RegExp(`^Category: ${name}, (Refund, )?${line}$`))).toBeVisible();
+  }
+});
 
 test("the picker suggests, follows the occupation, and opens kinds only by the chevron", async ({
   page,
@@ -86,8 +115,48 @@ test("it is renamed, hidden, and deleted by moving its transactions", async ({ p
   await expect(button(page, /^Clay,/)).toHaveCount(0);
 });
 
+test("the whole guide is accessible, and gives a corporation Schedule 125 codes", async ({ page, openBooks }) => {
+  await openBooks({ business: aBusiness({ structure: "incorporated" }) });
+  await goTo(page, "More");
+  await rowOf(page, "Categories").click();
+  await expect(rowOf(page, "Sales")).toBeAttached();
+  await expectAccessible(page);
+  await field(page, "Search categories").fill("adobe");
+  await rowOf(page, "Software and subscriptions").click();
+  await expect(text(page, "Schedule 125 code 9150")).toBeVisible();
+});
+
+test("a year's report names the occupation's deductions that are not claimed", async ({ page, openBooks }) => {
+  await openBooks({
+    business: aBusiness({ occupation: "rideshare-driver" }),
+    transactions: ["vehicle-fuel", "vehicle-insurance"].map((categoryId) => aTransaction({ categoryId })),
+  });
+  await goTo(page, "Reports");
+  await field(page, "Tax year").selectOption("2026");
+  const missing = text(page, "People in your line of work often claim these, and you have none in 2026.").locator("..");
+  await expect(missing.getByRole("button")).toHaveText([
+    /Vehicle maintenance and repairs/,
+    /Platform, agent and brokerage fees/,
+    /Telephone and utilities/,
+    /Licence and registration/,
+    /Supplies/,
+  ]);
+  await rowOf(missing, "Supplies").click();
+  await expect(text(page, "T2125 line 8811")).toBeVisible();
+});
+
 test.describe("on a wide screen", () => {
   test.use({ viewport: { width: 1280, height: 800 } });
+
+  test("Escape closes the picker from its search field and picks nothing", async ({ page, openBooks }) => {
+    const { token } = await openBooks({ transactions: [bankRow("STAPLES #212")] });
+    await rowOf(page, "Staples").waitFor();
+    await page.keyboard.press("ArrowRight");
+    await expect(field(sheetOf(page), "Search categories")).toBeFocused();
+    await page.keyboard.press("Escape");
+    await expect(page.getByRole("dialog")).toHaveCount(0);
+    await expectSaved(page, token, "row").toMatchObject({ classification: "business", categoryId: null });
+  });
 
   test("typing searches, the arrows move and Enter picks", async ({ page, openBooks }) => {
     const { token } = await openBooks({ transactions: [bankRow("ACME")] });
