@@ -19,6 +19,18 @@ async function watch(context, serverUrl, faults) {
   });
 }
 
+/** Runs in the page. A reload before this would download the books again, and lose the address to that wait. */
+function isCacheWritten() {
+  return new Promise((resolve) => {
+    const opening = indexedDB.open("books");
+    opening.onsuccess = () => {
+      const keys = opening.result.transaction("values").objectStore("values").getAllKeys();
+      keys.onsuccess = () => resolve(keys.result.some((key) => String(key).endsWith("/manifest")));
+      opening.result.close();
+    };
+  });
+}
+
 export const test = base.extend<any, any>({
   server: [
     async ({}, provide) => {
@@ -45,6 +57,7 @@ export const test = base.extend<any, any>({
       const { token } = await server.signUp(email, PASSWORD);
       await server.upload(token, recordsToUpload(records));
       await signIn(page, email);
+      await expect.poll(() => page.evaluate(isCacheWritten)).toBe(true);
       return { email, token };
     }),
 

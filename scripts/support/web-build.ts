@@ -13,7 +13,7 @@ const SOURCES = [
   "mobile/app",
   "mobile/assets",
   "mobile/components",
-  "mobile/lib",
+  "mobile/index.ts", "mobile/lib",
 ];
 
 function filesUnder(path: string): string[] {

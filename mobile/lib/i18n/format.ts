@@ -4,8 +4,7 @@ import { type DecimalMark, plainDecimal } from "@tracker/core/money/typed-number
 import { format } from "date-fns/format";
 import { enCA } from "date-fns/locale/en-CA";
 import { frCA } from "date-fns/locale/fr-CA";
-import { useTranslation } from "react-i18next";
-import type { Language } from "@/lib/preferences/preferences";
+import { type Language, usePreferences } from "@/lib/preferences/preferences";
 import { currentLanguage } from "./index";
 
 const CONVENTIONS = {
@@ -86,6 +85,5 @@ export function currentFormat(): Format {
 
 /** Amounts and dates in the user's language. */
 export function useFormat(): Format {
-  useTranslation();
-  return currentFormat();
+  return usePreferences(currentFormat);
 }

@@ -1,1 +1,4 @@
-export { InboxScreen as default } from "@/components/inbox/InboxScreen";
+import { memo } from "react";
+import { InboxScreen } from "@/components/inbox/InboxScreen";
+
+export default memo(InboxScreen);

@@ -1,1 +1,4 @@
-export { ReportsScreen as default } from "@/components/reports/ReportsScreen";
+import { memo } from "react";
+import { ReportsScreen } from "@/components/reports/ReportsScreen";
+
+export default memo(ReportsScreen);

@@ -1,1 +1,4 @@
-export { TaxesScreen as default } from "@/components/taxes/TaxesScreen";
+import { memo } from "react";
+import { TaxesScreen } from "@/components/taxes/TaxesScreen";
+
+export default memo(TaxesScreen);

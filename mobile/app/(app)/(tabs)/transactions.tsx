@@ -1,1 +1,4 @@
-export { TransactionsScreen as default } from "@/components/transactions/TransactionsScreen";
+import { memo } from "react";
+import { TransactionsScreen } from "@/components/transactions/TransactionsScreen";
+
+export default memo(TransactionsScreen);

@@ -1,0 +1,2 @@
+import "./lib/zod-settings";
+import "expo-router/entry";
