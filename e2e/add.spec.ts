@@ -8,16 +8,17 @@ import {
   expectAccessible,
   field,
   goTo,
+  storedRecords,
   test,
   text,
   TODAY,
   working,
 } from "./support";
-import { chooseCategory, fillIn, openAddForm, openEditForm, saveEntry, storedRecords } from "./support/entry";
+import { chooseCategory, fillIn, openAddForm, openEditForm, saveEntry } from "./support/entry";
 
 const AMOUNT = "Amount, tax included";
 
-test("an expense of $113 in Office takes its $13 of HST in one tap", async ({ page, openBooks, server }) => {
+test("an expense of $113 in Office takes its $13 of HST in one tap", async ({ page, openBooks }) => {
   const { token } = await openBooks();
   await openAddForm(page);
   await fillIn(page, { [AMOUNT]: "113", Description: "Printer paper" });
@@ -28,7 +29,7 @@ test("an expense of $113 in Office takes its $13 of HST in one tap", async ({ pa
   await expect(working(page, "Deductible: $100.00")).toBeVisible();
   await saveEntry(page);
   await expect
-    .poll(() => storedRecords(server, token))
+    .poll(() => storedRecords(page, token))
     .toMatchObject([{ date: TODAY, amountCents: 11300, gstHstCents: 1300, categoryId: "office" }]);
   await goTo(page, "Transactions");
   await expect(button(page, /^Printer paper, \$113\.00/)).toBeVisible();
@@ -36,14 +37,14 @@ test("an expense of $113 in Office takes its $13 of HST in one tap", async ({ pa
   await expect(working(page, /^Input tax credits.*\$13\.00$/)).toBeVisible();
 });
 
-test("a meal of $80 with the tax left blank deducts $40", async ({ page, openBooks, server }) => {
+test("a meal of $80 with the tax left blank deducts $40", async ({ page, openBooks }) => {
   const { token } = await openBooks();
   await openAddForm(page);
   await fillIn(page, { [AMOUNT]: "80", Description: "Client lunch" });
   await chooseCategory(page, "Meals and entertainment");
   await expect(working(page, "Deductible: $40.00")).toBeVisible();
   await saveEntry(page);
-  await expect.poll(() => storedRecords(server, token)).toMatchObject([{ gstHstCents: 0, taxChoice: null }]);
+  await expect.poll(() => storedRecords(page, token)).toMatchObject([{ gstHstCents: 0, taxChoice: null }]);
 });
 
 test("an accepted suggestion follows the amount, and a typed figure stays", async ({ page, openBooks }) => {
@@ -74,7 +75,7 @@ test("no tax is suggested to someone who is not registered", async ({ page, open
   await expect(button(page, /^Includes/)).toHaveCount(0);
 });
 
-test("bad input is named at its field, and nothing typed is lost", async ({ page, openBooks, server }) => {
+test("bad input is named at its field, and nothing typed is lost", async ({ page, openBooks }) => {
   const { token } = await openBooks();
   await openAddForm(page);
   await fillIn(page, { [AMOUNT]: "10,000,000.01", Date: "2027-01-07", "Business use": "120", Note: "Keep me" });
@@ -90,7 +91,7 @@ test("bad input is named at its field, and nothing typed is lost", async ({ page
   await fillIn(page, { [AMOUNT]: "1 234,56 $" });
   await expect(page.getByRole("alert")).toHaveCount(0);
   await saveEntry(page);
-  await expect.poll(() => storedRecords(server, token)).toMatchObject([{ amountCents: 123456, note: "Keep me" }]);
+  await expect.poll(() => storedRecords(page, token)).toMatchObject([{ amountCents: 123456, note: "Keep me" }]);
 });
 
 test("a past description completes, and brings its sorting", async ({ page, openBooks }) => {
@@ -105,7 +106,7 @@ test("a past description completes, and brings its sorting", async ({ page, open
   await expect(working(page, "Deductible: $30.00")).toBeVisible();
 });
 
-test("Save and add another keeps the date, and warns of the same amount", async ({ page, openBooks, server }) => {
+test("Save and add another keeps the date, and warns of the same amount", async ({ page, openBooks }) => {
   const { token } = await openBooks();
   await openAddForm(page);
   await fillIn(page, { [AMOUNT]: "4.25", Date: "2026-12-30", Description: "Parking" });
@@ -116,11 +117,11 @@ test("Save and add another keeps the date, and warns of the same amount", async 
   await expect(text(page, /Already entered\? .*Parking for \$4\.25/)).toBeVisible();
   await button(page, "Save").dblclick();
   await expect
-    .poll(() => storedRecords(server, token))
+    .poll(() => storedRecords(page, token))
     .toMatchObject([{ description: "Parking" }, { description: "Bus" }]);
 });
 
-test("a duplicate is a new transaction of today, with no tie to the bank", async ({ page, openBooks, server }) => {
+test("a duplicate is a new transaction of today, with no tie to the bank", async ({ page, openBooks }) => {
   const original = aTransaction({ externalId: "bank-1", origin: "linked", gstHstCents: 1300 });
   const { token } = await openBooks({ transactions: [original] });
   await openEditForm(page);
@@ -128,7 +129,7 @@ test("a duplicate is a new transaction of today, with no tie to the bank", async
   await expect(field(page, "Date")).toHaveValue(TODAY);
   await saveEntry(page);
   await expect
-    .poll(() => storedRecords(server, token))
+    .poll(() => storedRecords(page, token))
     .toMatchObject([{ id: original.id }, { date: TODAY, description: "Paper", gstHstCents: 1300, externalId: null }]);
 });
 

@@ -1,5 +1,17 @@
-import { anAccount, aTransaction, button, expect, expectAccessible, field, goTo, test, text, working } from "./support";
-import { aBankRow, aFiledPeriod, expectSaved, onTheServer, pickCategory, rowOf } from "./support/lists";
+import {
+  anAccount,
+  aTransaction,
+  button,
+  expect,
+  expectAccessible,
+  field,
+  goTo,
+  storedRecords,
+  test,
+  text,
+  working,
+} from "./support";
+import { aBankRow, aFiledPeriod, expectSaved, pickCategory, rowOf } from "./support/lists";
 
 const tick = (page, title) => page.getByRole("checkbox", { name: new RegExp(`^${title}, `) });
 
@@ -71,7 +83,7 @@ test("all that match, on screen or not, take a share, an account and the suggest
   await expect(text(page, "150 transactions changed. 1 was left as it was.")).toBeVisible();
 
   const isDone = (row) => row.businessUsePct === 60 && row.accountId === "visa" && row.gstHstCents === 1300;
-  await expect.poll(async () => (await onTheServer(page, token)).filter(isDone)).toHaveLength(150);
+  await expect.poll(async () => (await storedRecords(page, token)).filter(isDone)).toHaveLength(150);
   await expectSaved(page, token, "typed").toMatchObject({ gstHstCents: 200 });
   await expectSaved(page, token, "paper").toMatchObject({ businessUsePct: 100, gstHstCents: 0 });
 });

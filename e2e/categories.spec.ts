@@ -62,6 +62,7 @@ test("a word's homes stand side by side, and guidance leads to the right one", a
   await expectAccessible(page);
   await field(sheet, "Search categories").fill("électricité");
   await button(sheet, /About Home electricity/).click();
+  await expectAccessible(page);
   await button(page, /^Internet and phone/).click();
   await button(page, "Choose Telephone and utilities").click();
   await expectSaved(page, token, "row").toMatchObject({ categoryId: "telephone-utilities" });

@@ -1,5 +1,16 @@
-import { aTransaction, button, expect, expectAccessible, field, goTo, test, text, TODAY } from "./support";
-import { openEditForm, storedRecords } from "./support/entry";
+import {
+  aTransaction,
+  button,
+  expect,
+  expectAccessible,
+  field,
+  goTo,
+  storedRecords,
+  test,
+  text,
+  TODAY,
+} from "./support";
+import { openEditForm } from "./support/entry";
 
 const paper = aTransaction({ gstHstCents: 1300 });
 
@@ -9,7 +20,7 @@ async function deletePaper(page) {
   await expect(text(page, "Paper deleted")).toBeVisible();
 }
 
-test("deleting asks first, and can be undone", async ({ page, openBooks, server }) => {
+test("deleting asks first, and can be undone", async ({ page, openBooks }) => {
   const { token } = await openBooks({ transactions: [paper] });
   await openEditForm(page);
   await button(page, "Delete").click();
@@ -17,9 +28,9 @@ test("deleting asks first, and can be undone", async ({ page, openBooks, server 
   await expect(field(page, "Description")).toHaveValue("Paper");
 
   await deletePaper(page);
-  await expect.poll(() => storedRecords(server, token)).toEqual([]);
+  await expect.poll(() => storedRecords(page, token)).toEqual([]);
   await button(page, "Undo").click();
-  await expect.poll(() => storedRecords(server, token)).toMatchObject([{ id: paper.id, gstHstCents: 1300 }]);
+  await expect.poll(() => storedRecords(page, token)).toMatchObject([{ id: paper.id, gstHstCents: 1300 }]);
 });
 
 test("a deleted transaction leaves the list and the report", async ({ page, openBooks }) => {
@@ -35,11 +46,11 @@ test("a deleted transaction leaves the list and the report", async ({ page, open
   await expect(text(page, "$107.00")).toHaveCount(0);
 });
 
-test("Recently deleted restores on another device", async ({ page, openBooks, anotherDevice, server }) => {
+test("Recently deleted restores on another device", async ({ page, openBooks, anotherDevice }) => {
   const { email, token } = await openBooks({ transactions: [paper] });
   await openEditForm(page);
   await deletePaper(page);
-  await expect.poll(() => storedRecords(server, token)).toEqual([]);
+  await expect.poll(() => storedRecords(page, token)).toEqual([]);
   await page.goto(`/transaction/${paper.id}`);
   await expect(text(page, "This transaction is not in your books")).toBeVisible();
 
@@ -50,5 +61,5 @@ test("Recently deleted restores on another device", async ({ page, openBooks, an
   await expectAccessible(other);
   await button(other, "Restore Paper").click();
   await expect(text(other, "Nothing deleted lately")).toBeVisible();
-  await expect.poll(() => storedRecords(server, token)).toMatchObject([{ id: paper.id }]);
+  await expect.poll(() => storedRecords(page, token)).toMatchObject([{ id: paper.id }]);
 });

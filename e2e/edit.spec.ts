@@ -10,16 +10,17 @@ import {
   goTo,
   booksWith,
   TODAY,
+  storedRecords,
   test,
   text,
   working,
 } from "./support";
-import { chooseCategory, fillIn, openEditForm, saveEntry, storedRecords } from "./support/entry";
+import { chooseCategory, fillIn, openEditForm, saveEntry } from "./support/entry";
 
 const AMOUNT = "Amount, tax included";
 const paper = aTransaction({ gstHstCents: 1300 });
 
-test("any field can be changed offline, and reaches the server later", async ({ page, context, openBooks, server }) => {
+test("any field can be changed offline, and reaches the server later", async ({ page, context, openBooks }) => {
   const { token } = await openBooks({ transactions: [{ ...paper, ruleId: "rule-1", fromANewerPhone: true }] });
   await openEditForm(page);
   await expect(text(page, "Sorted by one of your rules.")).toBeVisible();
@@ -31,7 +32,7 @@ test("any field can be changed offline, and reaches the server later", async ({ 
   await context.setOffline(false);
   const changed = { amountCents: 22600, date: "2026-10-01", description: "Toner", note: "Two boxes" };
   await expect
-    .poll(() => storedRecords(server, token))
+    .poll(() => storedRecords(page, token))
     .toMatchObject([{ ...changed, categoryId: "supplies", gstHstCents: 1300, ruleId: null, fromANewerPhone: true }]);
 });
 
@@ -115,7 +116,7 @@ test.describe("while the form is open, another device", () => {
     await expect(text(page, "Updated from another device: amount.")).toBeVisible();
     await expect(field(page, AMOUNT)).toHaveValue("226.00");
     await saveEntry(page);
-    await expect.poll(() => storedRecords(server, token)).toMatchObject([{ amountCents: 22600, note: "Typed here" }]);
+    await expect.poll(() => storedRecords(page, token)).toMatchObject([{ amountCents: 22600, note: "Typed here" }]);
   });
 
   test("changes the same field, and Save asks which to keep", async ({ page, openBooks, server }) => {
@@ -129,10 +130,10 @@ test.describe("while the form is open, another device", () => {
     await button(page.getByRole("dialog"), "Use the other").click();
     await expect(field(page, AMOUNT)).toHaveValue("226.00");
     await saveEntry(page);
-    await expect.poll(() => storedRecords(server, token)).toMatchObject([{ amountCents: 22600, note: "Typed here" }]);
+    await expect.poll(() => storedRecords(page, token)).toMatchObject([{ amountCents: 22600, note: "Typed here" }]);
   });
 
-  test("deletes it, and saving brings it back", async ({ page, openBooks, anotherDevice, server }) => {
+  test("deletes it, and saving brings it back", async ({ page, openBooks, anotherDevice }) => {
     const { email, token } = await openBooks({ transactions: [paper] });
     await openEditForm(page);
     await fillIn(page, { Note: "Typed here" });
@@ -142,6 +143,6 @@ test.describe("while the form is open, another device", () => {
     await button(other.getByRole("dialog"), "Delete").click();
     await expect(text(page, /was deleted on another device/)).toBeVisible();
     await saveEntry(page);
-    await expect.poll(() => storedRecords(server, token)).toMatchObject([{ id: paper.id, note: "Typed here" }]);
+    await expect.poll(() => storedRecords(page, token)).toMatchObject([{ id: paper.id, note: "Typed here" }]);
   });
 });

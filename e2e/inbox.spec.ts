@@ -1,14 +1,17 @@
-import { aBusiness, anAccount, button, expect, expectAccessible, field, goTo, swipe, test, text } from "./support";
 import {
-  aBankRow,
-  aFiledPeriod,
-  expectSaved,
-  onTheServer,
-  pickCategory,
-  rowOf,
-  sheetOf,
-  sortAsBusiness,
-} from "./support/lists";
+  aBusiness,
+  anAccount,
+  button,
+  expect,
+  expectAccessible,
+  field,
+  goTo,
+  swipe,
+  storedRecords,
+  test,
+  text,
+} from "./support";
+import { aBankRow, aFiledPeriod, expectSaved, pickCategory, rowOf, sheetOf, sortAsBusiness } from "./support/lists";
 
 const staples = (fields = {}) => aBankRow("STAPLES #212 TORONTO ON", { id: "staples", date: "2027-01-05", ...fields });
 const netflix = () => aBankRow("NETFLIX.COM", { id: "netflix", date: "2027-01-04", amountCents: 1899 });
@@ -141,7 +144,7 @@ test("an edit from another device survives a pick made meanwhile", async ({ page
   const { token } = await openBooks({ transactions: [staples()] });
   await swipe(rowOf(page, "Staples"), "right");
   await expectSaved(page, token, "staples").toMatchObject({ classification: "business" });
-  const [swiped] = await onTheServer(page, token);
+  const [swiped] = await storedRecords(page, token);
   const updatedAt = new Date(Date.parse(swiped.updatedAt) + 1000).toISOString();
   const arrived = page.waitForResponse(
     async (reply) => reply.url().includes("/sync") && (await reply.text()).includes("Printer ink"),
@@ -193,7 +196,7 @@ test("300 rows from 40 merchants are sorted in at most 130 gestures", async ({ p
   await expect(text(page, "All sorted")).toBeVisible();
   expect(gestures).toBeLessThanOrEqual(130);
   const withTax = async () =>
-    (await onTheServer(page, token)).filter((row) => row.categoryId === "advertising" && row.gstHstCents > 0);
+    (await storedRecords(page, token)).filter((row) => row.categoryId === "advertising" && row.gstHstCents > 0);
   await expect.poll(withTax).toHaveLength(transactions.filter((_, n) => isBusiness(merchants[n % 40])).length);
 });
 

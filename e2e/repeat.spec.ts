@@ -1,8 +1,8 @@
-import { aTransaction, button, expect, expectAccessible, field, goTo, test, text } from "./support";
-import { chooseCategory, fillIn, openAddForm, saveEntry, storedRecords } from "./support/entry";
+import { aTransaction, button, expect, expectAccessible, field, goTo, storedRecords, test, text } from "./support";
+import { chooseCategory, fillIn, openAddForm, saveEntry } from "./support/entry";
 
 const AMOUNT = "Amount, tax included";
-const datesOf = async (server, token) => (await storedRecords(server, token)).map(({ date }) => date);
+const datesOf = async (server, token) => (await storedRecords(page, token)).map(({ date }) => date);
 
 test("a repeat fills past months, takes a new amount, and keeps them when stopped", async ({
   page,
@@ -30,9 +30,9 @@ test("a repeat fills past months, takes a new amount, and keeps them when stoppe
   await button(page, "Stop repeating").click();
   await expect(text(page, "Stopped on Jan 6, 2027")).toBeVisible();
   await expect
-    .poll(() => storedRecords(server, token, "repeat"))
+    .poll(() => storedRecords(page, token, "repeat"))
     .toMatchObject([{ amountCents: 226000, gstHstCents: 26000, stoppedOn: "2027-01-06" }]);
-  expect((await storedRecords(server, token)).map(({ amountCents }) => amountCents)).toEqual([113000, 113000, 113000]);
+  expect((await storedRecords(page, token)).map(({ amountCents }) => amountCents)).toEqual([113000, 113000, 113000]);
 });
 
 test("two devices make each month once, and a deleted one stays away", async ({

@@ -1,5 +1,5 @@
-import { button, choice, expect, expectAccessible, field, goTo, swipe, test, text } from "./support";
-import { aBankRow, expectSaved, onTheServer, pickCategory, rowOf, sortAsBusiness } from "./support/lists";
+import { button, choice, expect, expectAccessible, field, goTo, swipe, storedRecords, test, text } from "./support";
+import { aBankRow, expectSaved, pickCategory, rowOf, sortAsBusiness } from "./support/lists";
 
 const purchases = () => [
   aBankRow("STAPLES #212 TORONTO ON", { id: "first", date: "2027-01-05" }),
@@ -51,7 +51,7 @@ test("a rule marks what it sorted, spares a choice made by hand, and can be edit
   await rowOf(page, "Staples").click();
   await button(page, "Remove rule").click();
   await expect(text(page, "No rules yet")).toBeVisible();
-  await expect.poll(() => onTheServer(page, token, "rule")).toEqual([]);
+  await expect.poll(() => storedRecords(page, token, "rule")).toEqual([]);
   await expectSaved(page, token, "second").toMatchObject({ categoryId: "office" });
 });
 

@@ -1,10 +1,21 @@
-import { aTransaction, button, choice, expect, expectAccessible, field, test, text, working } from "./support";
-import { chooseCategory, fillIn, openEditForm, saveEntry, storedRecords } from "./support/entry";
+import {
+  aTransaction,
+  button,
+  choice,
+  expect,
+  expectAccessible,
+  field,
+  storedRecords,
+  test,
+  text,
+  working,
+} from "./support";
+import { chooseCategory, fillIn, openEditForm, saveEntry } from "./support/entry";
 
 const AMOUNT = "Amount, tax included";
 const part = (page, number) => page.getByRole("group", { name: `Part ${number}`, exact: true });
 
-test("a payout is split into a commission and a fee that runs the other way", async ({ page, openBooks, server }) => {
+test("a payout is split into a commission and a fee that runs the other way", async ({ page, openBooks }) => {
   const payout = aTransaction({
     amountCents: 904000,
     direction: "income",
@@ -32,14 +43,10 @@ test("a payout is split into a commission and a fee that runs the other way", as
     { amountCents: 1130000, direction: "income", categoryId: "commissions", gstHstCents: 130000 },
     { amountCents: 226000, direction: "expense", categoryId: "management-fees", gstHstCents: 26000 },
   ];
-  await expect.poll(() => storedRecords(server, token)).toMatchObject([{ classification: "business", parts }]);
+  await expect.poll(() => storedRecords(page, token)).toMatchObject([{ classification: "business", parts }]);
 });
 
-test("parts that do not add up are not saved, and removing parts makes it whole", async ({
-  page,
-  openBooks,
-  server,
-}) => {
+test("parts that do not add up are not saved, and removing parts makes it whole", async ({ page, openBooks }) => {
   const bill = aTransaction({ amountCents: 20000 });
   const { token } = await openBooks({ transactions: [bill] });
   await openEditForm(page);
@@ -60,6 +67,6 @@ test("parts that do not add up are not saved, and removing parts makes it whole"
   await expect(choice(page, "Personal")).toBeChecked();
   await saveEntry(page);
   await expect
-    .poll(() => storedRecords(server, token))
+    .poll(() => storedRecords(page, token))
     .toMatchObject([{ amountCents: 20000, classification: "personal", parts: null }]);
 });

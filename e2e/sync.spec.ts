@@ -1,5 +1,5 @@
-import { aTransaction, button, expect, field, goTo, PASSWORD, test, text } from "./support";
-import { fillIn, saveEntry, storedRecords } from "./support/entry";
+import { aTransaction, button, expect, field, goTo, PASSWORD, storedRecords, test, text } from "./support";
+import { fillIn, saveEntry } from "./support/entry";
 
 const unsorted = (...descriptions) =>
   descriptions.map((description, index) =>
@@ -13,7 +13,7 @@ const markPersonal = (page, description) => button(page, `Mark ${description} Pe
 const cutOffApi = (context) => context.route(/\/(sync|records|auth)\b/, (route) => route.abort());
 
 async function classificationsOn(server, token) {
-  const rows = await storedRecords(server, token);
+  const rows = await storedRecords(page, token);
   return Object.fromEntries(rows.map(({ description, classification }) => [description, classification]));
 }
 

@@ -28,11 +28,3 @@ export async function saveEntry(page: Page) {
   await button(page, "Save").click();
   await expect(page.getByRole("heading", { name: /^(Add|Edit) transaction$/ })).toHaveCount(0);
 }
-
-/** The live records of a type as the server now holds them, oldest date first. Use it with `expect.poll`. */
-export async function storedRecords(server, token: string, type = "transaction") {
-  const reply = await fetch(`${server.url}/sync?since=0`, { headers: { authorization: `Bearer ${token}` } });
-  const { records }: any = await reply.json();
-  const live = records.filter((record) => record.type === type && !record.deleted).map(({ data }) => data);
-  return live.sort((a, b) => a.date?.localeCompare(b.date));
-}

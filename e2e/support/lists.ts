@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { aTransaction } from "../../core/test/support/records";
 import { button, swipe } from "../../scripts/support/browser-actions";
+import { storedRecords } from "./stored-records";
 
 /** An unsorted transaction as a bank sends it. */
 export const aBankRow = (description, fields = {}) =>
@@ -34,17 +35,5 @@ export async function sortAsBusiness(page, title, category) {
   await expect(page.getByRole("dialog")).toHaveCount(0);
 }
 
-/** The user's live records of one type, as the server holds them. */
-export async function onTheServer(page, token, type = "transaction") {
-  const records = [];
-  for (let since = 0, more = true; more;) {
-    const reply = await page.request.get(`/sync?since=${since}`, { headers: { Authorization: `Bearer ${token}` } });
-    const body = await reply.json();
-    records.push(...body.records);
-    [since, more] = [body.cursor, body.more];
-  }
-  return records.filter((record) => record.type === type && !record.deleted).map(({ data }) => data);
-}
-
 export const expectSaved = (page, token, id) =>
-  expect.poll(async () => (await onTheServer(page, token)).find((row) => row.id === id), { timeout: 15_000 });
+  expect.poll(async () => (await storedRecords(page, token)).find((row) => row.id === id), { timeout: 15_000 });

@@ -13,7 +13,8 @@ const SOURCES = [
   "mobile/app",
   "mobile/assets",
   "mobile/components",
-  "mobile/index.ts", "mobile/lib",
+  "mobile/index.ts",
+  "mobile/lib",
 ];
 
 function filesUnder(path: string): string[] {

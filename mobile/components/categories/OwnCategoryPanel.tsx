@@ -4,7 +4,7 @@ import { addOwnCategory, changeOwnCategory, ownCategoryFormSchema } from "@track
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
-import { confirm } from "@/components/ui/dialogs";
+import { confirmDiscard } from "@/components/ui/dialogs";
 import { FormText } from "@/components/ui/form-fields";
 import { Panel } from "@/components/ui/Panel";
 import { save } from "@/components/ui/save";
@@ -39,13 +39,7 @@ export function OwnCategoryPanel({ category, onClose }: Props) {
     if (await save(changes, t(own ? "categories.own.renamed" : "categories.own.added", { name: label }))) onClose();
   });
   const close = async () => {
-    const question = {
-      title: t("common.unsaved.title"),
-      confirmLabel: t("common.unsaved.discard"),
-      cancelLabel: t("common.unsaved.keep"),
-      danger: true,
-    };
-    if (!isDirty || (await confirm(question))) onClose();
+    if (!isDirty || (await confirmDiscard())) onClose();
   };
   return (
     <Panel

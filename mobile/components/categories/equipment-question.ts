@@ -4,7 +4,7 @@ import type { Subject } from "@tracker/core/categories/suggest";
 import { ask } from "@/components/ui/dialogs";
 import { i18n } from "@/lib/i18n";
 import { currentFormat } from "@/lib/i18n/format";
-import { categoryName } from "@/lib/transactions/wording";
+import { categoryName } from "@/lib/categories/category-name";
 
 /** The id to record for a pick: a costly Office or Supplies purchase is asked about first. Null on Cancel. */
 export async function settleCategory(

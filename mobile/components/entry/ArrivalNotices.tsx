@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import type { Arrivals } from "@/lib/entry/use-arrivals";
 import { i18n } from "@/lib/i18n";
 import { currentFormat } from "@/lib/i18n/format";
-import { categoryName } from "@/lib/transactions/wording";
+import { categoryName } from "@/lib/categories/category-name";
 import { Button } from "../ui/Button";
 import { ask } from "../ui/dialogs";
 import { Notice } from "../ui/Notice";

@@ -20,7 +20,9 @@ function TabBar({ state, navigation }: TabBarProps) {
       const { routes, index } = navigation.getState();
       if (routes[index]?.name !== name) navigation.preload(name);
     };
-    const timers = navigation.getState().routeNames.map((name, position) => setTimeout(preload, (position + 1) * PRELOAD_EVERY_MS, name));
+    const timers = navigation
+      .getState()
+      .routeNames.map((name, position) => setTimeout(preload, (position + 1) * PRELOAD_EVERY_MS, name));
     return () => timers.forEach(clearTimeout);
   }, [isComplete, navigation]);
 

@@ -48,7 +48,7 @@ export function RootFrame() {
             <Stack.Screen name="(auth)/sign-in" />
           </Stack.Protected>
         </Stack>
-        <DialogHost />
+        <DialogHost id="root" />
       </Appearance>
     </GestureHandlerRootView>
   );

@@ -13,7 +13,8 @@ import { SideBySide } from "@/components/ui/SideBySide";
 import { useToday } from "@/lib/hooks/use-today";
 import { problemText } from "@/lib/i18n";
 import { useFormat } from "@/lib/i18n/format";
-import { accountLabel, categoryName } from "@/lib/transactions/wording";
+import { categoryName } from "@/lib/categories/category-name";
+import { accountLabel } from "@/lib/transactions/wording";
 
 interface Props extends Pick<Books, "business" | "accounts" | "categories"> {
   /** A day in the oldest month of the books. */

@@ -39,7 +39,7 @@ function measuredWhileShown(cell: Element) {
 }
 
 /** FlashList reuses its views out of order, and a browser's Tab key and screen reader follow the order of the views. */
-export function OrderedCell({ index, ref, ...props }: CellProps) {
+export function OrderedCell({ index, ref, onLayout, ...props }: CellProps) {
   const view = useRef<View>(null);
   useImperativeHandle(ref, () => measuredWhileShown(view.current as unknown as Element) as unknown as View, []);
   useLayoutEffect(() => {
@@ -50,5 +50,12 @@ export function OrderedCell({ index, ref, ...props }: CellProps) {
     toArrange.add(list);
     queueMicrotask(() => arrange(list));
   }, [index]);
-  return <View {...props} ref={view} />;
+
+  // A browser reports a layout late. By then the row may have gone, and FlashList throws on an index that it has lost.
+  const currentOnLayout = useRef(onLayout);
+  useLayoutEffect(() => {
+    currentOnLayout.current = onLayout;
+    return () => (currentOnLayout.current = undefined);
+  }, [onLayout]);
+  return <View {...props} ref={view} onLayout={(event) => currentOnLayout.current?.(event)} />;
 }

@@ -1,4 +1,4 @@
-import { useEffect, useId } from "react";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, ScrollView, View } from "react-native";
 import { themedStyles } from "@/lib/theme/styles";
@@ -7,10 +7,9 @@ import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { useDialogs } from "./dialogs";
 
-export function DialogHost() {
+export function DialogHost({ id }: { id: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const id = useId();
   const open = useDialogs((state) => (state.hosts.at(-1) === id ? state.open : null));
 
   useEffect(() => {

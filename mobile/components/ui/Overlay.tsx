@@ -1,9 +1,10 @@
-import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
+import { type ReactNode, useId } from "react";
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { themedStyles } from "@/lib/theme/styles";
 import { SIZE } from "@/lib/theme/tokens";
 import { DialogHost } from "./DialogHost";
+import { useDialogs } from "./dialogs";
 
 export interface OverlayProps {
   label: string;
@@ -15,14 +16,26 @@ export interface OverlayProps {
 /** Covers the whole app while it is mounted. Its children stand at the bottom, clear of the keyboard. */
 export function Overlay({ label, onClose, children }: OverlayProps) {
   const styles = useStyles();
+  const id = useId();
+  // In a browser, a modal that another one covers loses its role but stays readable.
+  const isCovered = useDialogs(
+    ({ hosts, open }) => Platform.OS === "web" && hosts.includes(id) && (hosts.at(-1) !== id || open !== null),
+  );
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      aria-hidden={isCovered}
+      onRequestClose={onClose}
+    >
       <GestureHandlerRootView style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <KeyboardAvoidingView behavior="padding" style={styles.column}>
           <View style={styles.stage}>{children}</View>
         </KeyboardAvoidingView>
-        <DialogHost />
+        <DialogHost id={id} />
       </GestureHandlerRootView>
     </Modal>
   );

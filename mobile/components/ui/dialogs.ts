@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { i18n } from "@/lib/i18n";
 
 export interface Question<Answer> {
   title: string;
@@ -37,3 +38,11 @@ export async function confirm({ confirmLabel, danger, ...question }: Confirmatio
   const answers = [{ value: true, label: confirmLabel, kind: danger ? "danger" : "primary" } as const];
   return (await ask({ ...question, answers })) ?? false;
 }
+
+export const confirmDiscard = (): Promise<boolean> =>
+  confirm({
+    title: i18n.t("common.unsaved.title"),
+    confirmLabel: i18n.t("common.unsaved.discard"),
+    cancelLabel: i18n.t("common.unsaved.keep"),
+    danger: true,
+  });

@@ -1,26 +1,18 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { goBack } from "@/lib/navigation/destinations";
-import { confirm } from "./dialogs";
+import { confirmDiscard } from "./dialogs";
 import { useBrowserBackGuard } from "./use-browser-back-guard";
 
 /** Asks before a screen with unsaved changes is left. Returns a way to leave without asking, for after a save. */
 export function useLeaveGuard(hasUnsavedChanges: boolean): (leave?: () => void) => void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const mayLeave = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const question = {
-      title: t("common.unsaved.title"),
-      confirmLabel: t("common.unsaved.discard"),
-      cancelLabel: t("common.unsaved.keep"),
-      danger: true,
-    };
-    if (mayLeave.current || (await confirm(question))) navigation.dispatch(data.action);
+    if (mayLeave.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   useBrowserBackGuard(hasUnsavedChanges);

@@ -3,6 +3,7 @@ import { categoriesById, type Category, formLineOf } from "@tracker/core/categor
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { useBooks } from "@/lib/store/books";
+import { categoryName } from "./category-name";
 
 const selectCategories = (books: Books) => categoriesById(books.categories);
 const selectStructure = (books: Books) => books.business.structure;
@@ -16,8 +17,7 @@ export function useCategoryNames(): (id: string | null | undefined) => string {
   return useCallback(
     (id) => {
       const category = categories.get(id ?? "");
-      if (!category) return t("common.uncategorized");
-      return category.own?.label ?? t(`categories.names.${category.builtInId}`);
+      return category ? categoryName(category) : t("common.uncategorized");
     },
     [categories, t],
   );

@@ -56,7 +56,6 @@ function buildFormat(language: Language) {
     percent: (value: number) => `${numbers.format(value)}${convention.percent}`,
     /** What a field starts with. Reading it back gives the same value. */
     typedCents: (cents: number) => plainDecimal(cents, decimalMark),
-    typedQuantity: (value: number) => String(value).replace(".", decimalMark),
     /** "Jan 5, 2027" */
     day: (day: Day) => date(day, convention.day),
     /** "January 5, 2027" */

@@ -3,7 +3,8 @@ import { categoriesById } from "@tracker/core/categories/catalogue";
 import type { TransactionsQuery } from "@tracker/core/transactions/query";
 import { i18n } from "../i18n";
 import { currentFormat } from "../i18n/format";
-import { accountLabel, categoryName, joined } from "./wording";
+import { categoryName } from "@/lib/categories/category-name";
+import { accountLabel, joined } from "./wording";
 
 function datesOf({ start, end }: TransactionsQuery): string | undefined {
   const format = currentFormat();

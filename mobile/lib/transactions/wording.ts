@@ -1,17 +1,15 @@
 import type { Books } from "@tracker/core/books/books";
 import type { Day } from "@tracker/core/calendar/day";
-import { categoriesById, type Category } from "@tracker/core/categories/catalogue";
+import { categoriesById } from "@tracker/core/categories/catalogue";
 import type { Suggestion } from "@tracker/core/categories/suggest";
 import { sumOf } from "@tracker/core/deductions/amounts";
 import type { Account } from "@tracker/core/records/account";
 import { type Portion, portionsOf, signedCents, type Transaction } from "@tracker/core/records/transaction";
 import { titleOf } from "@tracker/core/transactions/search";
 import { isUncategorized, isUnsorted, openPortion, type Sorting } from "@tracker/core/transactions/sorting";
+import { categoryName } from "@/lib/categories/category-name";
 import { i18n } from "../i18n";
 import { currentFormat } from "../i18n/format";
-
-export const categoryName = ({ own, builtInId }: Category): string =>
-  own?.label ?? i18n.t(`categories.names.${builtInId}`);
 
 /** All that a row of a list shows. */
 export interface RowWords {
