@@ -10,7 +10,7 @@ import { recentCategoryIds } from "./usage";
 
 const MAX_RECENT = 3;
 const MAX_COMMON = 3;
-export const EQUIPMENT_QUESTION_CENTS = 50_000;
+const EQUIPMENT_QUESTION_CENTS = 50_000;
 
 /** The categories that can be picked, each of the user's own right after the one that it stands under. */
 export const pickableCategories = cachedBy((own: readonly OwnCategory[]): readonly Category[] => {

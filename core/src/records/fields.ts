@@ -4,7 +4,7 @@ import { z } from "zod";
 
 export const MAX_AMOUNT_CENTS = 1_000_000_000;
 export const MAX_DESCRIPTION_LENGTH = 120;
-export const MAX_NOTE_LENGTH = 2_000;
+const MAX_NOTE_LENGTH = 2_000;
 export const EARLIEST_DAY = "1990-01-01";
 
 export const recordId = z.string().regex(/^[\w.:-]{1,128}$/, "is_not_an_id");
