@@ -2,13 +2,9 @@ import { aTransaction, button, expect, expectAccessible, field, goTo, storedReco
 import { chooseCategory, fillIn, openAddForm, saveEntry } from "./support/entry";
 
 const AMOUNT = "Amount, tax included";
-const datesOf = async (server, token) => (await storedRecords(page, token)).map(({ date }) => date);
+const datesOf = async (page, token) => (await storedRecords(page, token)).map(({ date }) => date);
 
-test("a repeat fills past months, takes a new amount, and keeps them when stopped", async ({
-  page,
-  openBooks,
-  server,
-}) => {
+test("a repeat fills past months, takes a new amount, and keeps them when stopped", async ({ page, openBooks }) => {
   const { token } = await openBooks();
   await openAddForm(page);
   await fillIn(page, { [AMOUNT]: "1130", Date: "2026-10-31", Description: "Studio rent" });
@@ -17,7 +13,7 @@ test("a repeat fills past months, takes a new amount, and keeps them when stoppe
   await page.getByRole("checkbox", { name: "Repeat monthly" }).click();
   await expect(text(page, "Adds 2 more months now, then the next on Jan 31, 2027.")).toBeVisible();
   await saveEntry(page);
-  await expect.poll(() => datesOf(server, token)).toEqual(["2026-10-31", "2026-11-30", "2026-12-31"]);
+  await expect.poll(() => datesOf(page, token)).toEqual(["2026-10-31", "2026-11-30", "2026-12-31"]);
 
   await goTo(page, "More");
   await button(page, /^Monthly repeats/).click();
@@ -43,19 +39,19 @@ test("two devices make each month once, and a deleted one stays away", async ({
 }) => {
   const { date, ...bill } = aTransaction({ description: "Phone" });
   const { email, token } = await openBooks({ repeats: [{ ...bill, firstDate: "2026-11-06" }] });
-  await expect.poll(() => datesOf(server, token)).toEqual(["2026-12-06", "2027-01-06"]);
+  await expect.poll(() => datesOf(page, token)).toEqual(["2026-12-06", "2027-01-06"]);
 
   await goTo(page, "Transactions");
   await button(page, /^Phone, .*Dec 6/).click();
   await button(page, "Delete").click();
   await button(page.getByRole("dialog"), "Delete").click();
-  await expect.poll(() => datesOf(server, token)).toEqual(["2027-01-06"]);
+  await expect.poll(() => datesOf(page, token)).toEqual(["2027-01-06"]);
 
   // The newer repeat's month shows that the other device has looked for what is due.
   const other = await anotherDevice(email);
   await page.close();
   await server.upload(token, [{ type: "repeat", record: { ...bill, id: "newer", firstDate: "2026-12-01" } }]);
-  await expect.poll(() => datesOf(server, token)).toEqual(["2027-01-01", "2027-01-06"]);
+  await expect.poll(() => datesOf(page, token)).toEqual(["2027-01-01", "2027-01-06"]);
   await other.goto("/recently-deleted");
   await expect(button(other, "Restore Phone")).toHaveCount(1);
 });

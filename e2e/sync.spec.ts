@@ -12,7 +12,7 @@ const markPersonal = (page, description) => button(page, `Mark ${description} Pe
 /** Cuts the page off from the API only, so that it can still be reloaded. */
 const cutOffApi = (context) => context.route(/\/(sync|records|auth)\b/, (route) => route.abort());
 
-async function classificationsOn(server, token) {
+async function classificationsOn(page, token) {
   const rows = await storedRecords(page, token);
   return Object.fromEntries(rows.map(({ description, classification }) => [description, classification]));
 }
@@ -64,7 +64,7 @@ test("acceptance 8: a transaction added offline reaches a second device within 5
   await expect(text(page, /^Offline/)).toBeHidden();
 });
 
-test("a reload without the server keeps the books and the queue", async ({ page, context, server, openBooks }) => {
+test("a reload without the server keeps the books and the queue", async ({ page, context, openBooks }) => {
   const { token } = await openBooks({ transactions: unsorted("Bakery", "Cinema") });
   await expect(row(page, "Cinema")).toBeVisible();
   await cutOffApi(context);
@@ -76,13 +76,12 @@ test("a reload without the server keeps the books and the queue", async ({ page,
   await expect(row(page, "Cinema")).toBeVisible();
   await expect(row(page, "Bakery")).toBeHidden();
   await context.unrouteAll();
-  await expect.poll(() => classificationsOn(server, token)).toEqual({ Bakery: "personal", Cinema: "unsorted" });
+  await expect.poll(() => classificationsOn(page, token)).toEqual({ Bakery: "personal", Cinema: "unsorted" });
 });
 
 test("two tabs on one cache both work offline, follow each other, and lose nothing", async ({
   page,
   context,
-  server,
   openBooks,
 }) => {
   const { token } = await openBooks({ transactions: unsorted("Bakery", "Cinema", "Florist", "Garage") });
@@ -106,7 +105,7 @@ test("two tabs on one cache both work offline, follow each other, and lose nothi
   await page.close();
   await context.unrouteAll();
   await expect
-    .poll(() => classificationsOn(server, token))
+    .poll(() => classificationsOn(page, token))
     .toEqual({ Bakery: "personal", Cinema: "personal", Florist: "personal", Garage: "unsorted" });
 });
 
@@ -158,12 +157,12 @@ test("a 401 leads to sign-in, and the queue is sent after it", async ({ page, co
   await context.setOffline(false);
 
   await expect(text(page, "You were signed out.")).toBeVisible();
-  expect(await classificationsOn(server, token)).toEqual({ Bakery: "unsorted" });
+  expect(await classificationsOn(page, token)).toEqual({ Bakery: "unsorted" });
   await field(page, "E-mail").fill(email);
   await field(page, "Password").fill(PASSWORD);
   await button(page, "Sign in").click();
   await expect(text(page, "All sorted")).toBeVisible();
-  await expect.poll(() => classificationsOn(server, token)).toEqual({ Bakery: "personal" });
+  await expect.poll(() => classificationsOn(page, token)).toEqual({ Bakery: "personal" });
 });
 
 test("no description, address or token can be read in the browser's storage", async ({ page, context, openBooks }) => {

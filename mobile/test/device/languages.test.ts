@@ -11,10 +11,13 @@ const flatten = (tree, path = ""): [string, string][] =>
 const [english, french] = [new Map(flatten(en)), new Map(flatten(fr))];
 
 // French counts zero as singular, so it may show a count where English spells out "1".
-const placeholders = (text) => [...new Set(text.match(/{{\w+}}/g))].filter((name) => name !== "{{count}}").sort();
+const placeholders = (text, key) =>
+  [...new Set(text.match(/{{\w+}}/g))]
+    .filter((name) => !(key.endsWith("_one") && ["{{count}}", "{{number}}"].includes(name)))
+    .sort();
 
 test("English and French have the same strings, with the same placeholders", () => {
-  const shape = (strings) => Object.fromEntries([...strings].map(([key, text]) => [key, placeholders(text)]));
+  const shape = (strings) => Object.fromEntries([...strings].map(([key, text]) => [key, placeholders(text, key)]));
   expect(shape(french)).toEqual(shape(english));
 });
 
