@@ -103,6 +103,15 @@ describeOnBoth("SimpleFIN", (newDatabase) => {
     expect(offered).toEqual([...Array(30).fill(2), 1]);
   });
 
+  test("an account and its rows keep the ids that devices have stored", async () => {
+    const { link, sync } = await withRows();
+    const [{ externalId, transactions }] = (await sync((await link()).linkId)).accounts;
+    expect([externalId, transactions[0].externalId]).toEqual([
+      "feed-6143e40107b25fb868996cc2",
+      "feed-d10eaab8f710d383b7ab5aba",
+    ]);
+  });
+
   test("days that came back incomplete are fetched again", async () => {
     const { bank, link, sync, lines, passDays } = await withRows([]);
     bank.errlist = [{ code: "act.missingdata", msg: "Try again later.", account_id: "A" }];

@@ -4,7 +4,7 @@ import { type Change, edit, remove } from "../books/change";
 import type { Day } from "../calendar/day";
 import type { Account } from "../records/account";
 import { BUSINESS_ID } from "../records/business";
-import { derivedId } from "../records/derived-id";
+import { firstUnusedId } from "../records/derived-id";
 import type { Draft } from "../records/record-types";
 import type { Transaction } from "../records/transaction";
 
@@ -45,10 +45,7 @@ export function manualAccount(
 
 /** The same on every device, and never that of an earlier account, whose deleted rows would stay deleted. */
 export function unusedAccountId({ accounts }: Books, ...standsFor: string[]): string {
-  for (let generation = 0; ; generation++) {
-    const id = derivedId("account", ...standsFor, generation);
-    if (!accounts.some((account) => account.id === id)) return id;
-  }
+  return firstUnusedId((id) => accounts.some((account) => account.id === id), "account", ...standsFor);
 }
 
 /** Turning it on also sorts what is waiting. A transaction that was sorted as personal stays so. */

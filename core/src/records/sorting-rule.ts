@@ -5,7 +5,9 @@ import { DIRECTIONS, taxChoiceSchema } from "./transaction";
 /** "Always do this" for one merchant. */
 export const sortingRuleSchema = z.object({
   ...stampFields,
-  merchantKey: shortText,
+  /** Of the transaction that it was made from. The merchant is read from it anew, since that reading improves. */
+  description: shortText,
+  /** Only a label. */
   merchantName: shortText,
   direction: z.enum(DIRECTIONS),
   classification: z.enum(["business", "personal"]),

@@ -1,5 +1,4 @@
 import { edit, remove } from "@tracker/core/books/change";
-import { merchantOf } from "@tracker/core/categories/merchant";
 import { rememberedChoices, suggestDestinations } from "@tracker/core/statements/import/destinations";
 import { accountEffectsToUndo, importChanges, planImport, totalsOf } from "@tracker/core/statements/import/plan";
 import { aLedger } from "../support/ledger";
@@ -148,11 +147,10 @@ test("choices are remembered for that account and layout alone", () => {
 });
 
 test("rules and business-only accounts sort rows as they arrive", () => {
-  const { key, name } = merchantOf("STAPLES");
   const rule = {
     id: "rule",
-    merchantKey: key,
-    merchantName: name,
+    description: "STAPLES",
+    merchantName: "Staples",
     direction: "expense",
     classification: "business",
     categoryId: "office",

@@ -1,7 +1,7 @@
 import { previewBooks } from "@tracker/core/books/preview";
 import { sortOnArrival } from "@tracker/core/transactions/arrival";
 import { ruleForm, ruleFormValues, ruleTaxChoices } from "@tracker/core/transactions/rule-form";
-import { othersLike, ruleFrom, saveRule, sortAlike } from "@tracker/core/transactions/rules";
+import { othersLike, ruleFor, ruleFrom, saveRule, sortAlike } from "@tracker/core/transactions/rules";
 import { PERSONAL } from "@tracker/core/transactions/sorting";
 import { aBusiness, anAccount, booksWith, TODAY } from "../support/records";
 import { after, fromBank, ONTARIO } from "./support";
@@ -101,6 +101,44 @@ describe("the same for a merchant's other transactions", () => {
     const ruled = withRule(FUEL);
     const { rules } = previewBooks(ruled, saveRule(ruled, ruleFrom(ruled, other, PERSONAL)));
     expect(rules).toMatchObject([{ classification: "personal", merchantName: "Petro-Canada" }]);
+  });
+});
+
+describe("a rule from a release that read merchants otherwise", () => {
+  const stored = (fields) => ({
+    id: "rule-old",
+    updatedAt: "2026-01-01T00:00:00.000Z",
+    description: "PETROCAN-0231 BARRIE ON",
+    merchantName: "Petrocan Barrie",
+    direction: "expense",
+    ...FUEL,
+    ...fields,
+  });
+
+  test("holds the bank's own words, and matches by today's reading of them", () => {
+    expect(withRule(FUEL).rules[0].description).toBe("PETRO-CANADA #4412 TORONTO ON");
+    expect(sortOnArrival(booksWith({ rules: [stored({})] }), fromBank()).ruleId).toBe("rule-old");
+  });
+
+  test("is replaced in place", () => {
+    expect(withRule(PERSONAL, { rules: [stored({})] }).rules).toMatchObject([{ id: "rule-old", ...PERSONAL }]);
+  });
+
+  test("gives way to a later one whose merchant is now read as the same", () => {
+    const later = stored({ id: "rule-later", description: "PETRO-CANADA 77", updatedAt: "2026-02-01T00:00:00.000Z" });
+    for (const rules of [
+      [stored({}), later],
+      [later, stored({})],
+    ]) {
+      expect(ruleFor({ rules }, fromBank()).id).toBe("rule-later");
+    }
+  });
+
+  test("is not overwritten by a rule for a merchant that it was once mistaken for", () => {
+    const mistaken = stored({ id: withRule(FUEL).rules[0].id, description: "PETRO PIZZA" });
+    const books = withRule(PERSONAL, { rules: [mistaken] });
+    const sideOf = (description) => sortOnArrival(books, fromBank({ description })).classification;
+    expect(["PETRO PIZZA", "PETRO-CANADA 77"].map(sideOf)).toEqual(["business", "personal"]);
   });
 });
 

@@ -1,6 +1,6 @@
 import type { BankRow } from "@tracker/core/banks/link-wire";
 import { plusDays, type Day } from "@tracker/core/calendar/day";
-import { derivedId } from "@tracker/core/records/derived-id";
+import { firstUnusedId } from "@tracker/core/records/derived-id";
 import type { BankState, KnownAccount, KnownRow } from "../bank-state";
 import { amountFields } from "../provider";
 import type { FetchedRow } from "./account-set";
@@ -18,10 +18,7 @@ export const signatureOf = ({ date, cents }: Pick<KnownRow, "date" | "cents">): 
  * change on relinking, and it comes out the same after the server has forgotten the row or been restored from a backup.
  */
 export function unusedId(taken: readonly { externalId: string }[], ...parts: (string | number)[]): string {
-  for (let ordinal = 0; ; ordinal += 1) {
-    const id = derivedId("feed", ...parts, ordinal);
-    if (!taken.some(({ externalId }) => externalId === id)) return id;
-  }
+  return firstUnusedId((id) => taken.some(({ externalId }) => externalId === id), "feed", ...parts);
 }
 
 /** Adds the rows that are new. A known row under a new id is told by its day and amount, and by its old id being gone. */
