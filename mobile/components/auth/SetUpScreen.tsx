@@ -8,6 +8,7 @@ import { problemText } from "@/lib/i18n";
 import { useBooksStatus } from "@/lib/store/books";
 import { signOut, startSession } from "@/lib/store/session";
 import { syncNow, useSyncStatus } from "@/lib/store/sync-status";
+import { confirmSignOut } from "./confirm-sign-out";
 
 /** Between signing in and having books to show. Onboarding starts only once the server has said that there are none. */
 export function SetUpScreen() {
@@ -34,7 +35,9 @@ export function SetUpScreen() {
     <Screen
       kind="alone"
       title={t("common.appName")}
-      actions={<HeaderAction label={t("settings.signOut")} onPress={signOut} />}
+      actions={
+        <HeaderAction label={t("settings.signOut")} onPress={async () => (await confirmSignOut()) && signOut()} />
+      }
     >
       {online ? (
         <Waiting text={t("common.loading")} />

@@ -1,17 +1,29 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui/Notice";
-import { useSyncStatus } from "@/lib/store/sync-status";
+import { acknowledgeLoss, useSyncStatus } from "@/lib/store/sync-status";
 
+/** About changes that will not reach the server by themselves: those that it refused, and those that were lost. */
 export function RefusedNotice() {
   const { t } = useTranslation();
   const count = useSyncStatus(({ refused }) => refused.length);
-  if (count === 0) return null;
+  const hasLost = useSyncStatus(({ lostChanges }) => lostChanges);
   return (
-    <Notice
-      kind="danger"
-      text={t("settings.refused.notice", { count })}
-      action={{ label: t("common.fix"), onPress: () => router.push("/settings") }}
-    />
+    <>
+      {hasLost && (
+        <Notice
+          kind="danger"
+          text={t("common.lostChanges")}
+          action={{ label: t("common.close"), onPress: acknowledgeLoss }}
+        />
+      )}
+      {count > 0 && (
+        <Notice
+          kind="danger"
+          text={t("settings.refused.notice", { count })}
+          action={{ label: t("common.fix"), onPress: () => router.push("/settings") }}
+        />
+      )}
+    </>
   );
 }

@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { confirmSignOut } from "@/components/auth/confirm-sign-out";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ChoiceRow } from "@/components/ui/ChoiceRow";
-import { confirm } from "@/components/ui/dialogs";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
@@ -12,7 +12,6 @@ import { useAttempt } from "@/components/ui/use-attempt";
 import { usePreferences } from "@/lib/preferences/preferences";
 import { useBooks } from "@/lib/store/books";
 import { signOut, useSession } from "@/lib/store/session";
-import { useSyncStatus } from "@/lib/store/sync-status";
 import { RefusedChanges } from "./RefusedChanges";
 import { ReminderSettings } from "./ReminderSettings";
 
@@ -22,18 +21,6 @@ export function SettingsScreen() {
   const email = useSession(({ user }) => user?.email);
   const { language, appearance } = usePreferences();
   const { attempt, busy, failure } = useAttempt();
-
-  async function signOutUnlessChangesWait() {
-    const { waiting, refused } = useSyncStatus.getState();
-    const count = waiting + refused.length;
-    const warning = {
-      title: t("settings.signOutTitle"),
-      message: t("settings.signOutUnsent", { count }),
-      confirmLabel: t("settings.signOut"),
-      danger: true,
-    };
-    if (count === 0 || (await confirm(warning))) await attempt(signOut);
-  }
 
   return (
     <Screen kind="more" title={t("common.places.settings")}>
@@ -93,7 +80,7 @@ export function SettingsScreen() {
           icon="log-out-outline"
           label={t("settings.signOut")}
           busy={busy}
-          onPress={signOutUnlessChangesWait}
+          onPress={async () => (await confirmSignOut()) && attempt(signOut)}
         />
       </Section>
     </Screen>

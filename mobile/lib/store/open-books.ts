@@ -46,13 +46,13 @@ export class OpenBooks {
     return task(await started);
   }
 
-  /** With `erase`, the cache and its key go too. */
+  /** With `erase`, the user's cache goes too. */
   async close({ erase }: { erase: boolean }): Promise<void> {
     this.fail(new Error("No one is signed in."));
     try {
       await this.handovers.take(() => this.stop());
       showNothing();
-      if (erase) await eraseBooks();
+      if (erase) await eraseBooks(this.userId);
     } finally {
       this.lock.release();
     }
@@ -105,8 +105,4 @@ export class OpenBooks {
   }
 }
 
-/** The key goes first: without it, whatever a crash leaves behind cannot be read. */
-export async function eraseBooks(): Promise<void> {
-  await destroyCacheKey();
-  await clearCache(storage);
-}
+export const eraseBooks = (userId: string): Promise<void> => clearCache(storage, userId, destroyCacheKey);

@@ -32,12 +32,13 @@ async function storedSession(): Promise<SignInReply | undefined> {
   return text ? (JSON.parse(text) as SignInReply) : undefined;
 }
 
-async function leave({ erase = false, because }: { erase?: boolean; because?: Session["signedOutBecause"] } = {}) {
+/** `erasing` is the user whose books go too, though a 401 may already have ended their session. */
+async function leave({ erasing, because }: { erasing?: User; because?: Session["signedOutBecause"] } = {}) {
   const left = active;
   active = undefined;
   try {
-    if (left) await left.books.close({ erase });
-    else if (erase) await eraseBooks();
+    if (left) await left.books.close({ erase: left.user.id === erasing?.id });
+    else if (erasing) await eraseBooks(erasing.id);
   } finally {
     left?.withdrawToken();
     useSession.setState({ status: "signed-out", user: undefined, signedOutBecause: because });
@@ -71,11 +72,12 @@ async function expire(token: string): Promise<void> {
   await tokenChanges.drained();
   await transitions.take(async () => {
     if (active?.token !== token) return;
+    const { user } = active;
     const stored = await storedSession().catch(() => undefined);
     if (stored && stored.token !== token) return enter(stored);
     // A token that cannot be deleted is refused again at the next start.
     await deleteSecret(SESSION_SECRET).catch(() => undefined);
-    return leave(token === tokenAskedToDelete ? { erase: true } : { because: "expired" });
+    return leave(token === tokenAskedToDelete ? { erasing: user } : { because: "expired" });
   });
 }
 
@@ -86,12 +88,12 @@ async function begin({ token, user }: SignInReply): Promise<void> {
   });
 }
 
-async function clearDevice(): Promise<void> {
+async function clearDevice(user: User | undefined): Promise<void> {
   // The cache is this tab's to erase only once it has it. Books that cannot be opened are erased all the same.
   await withBooks(async () => undefined).catch(() => undefined);
   await transitions.take(async () => {
     await deleteSecret(SESSION_SECRET);
-    await leave({ erase: true });
+    await leave({ erasing: user });
   });
 }
 
@@ -123,10 +125,11 @@ export async function logIn(email: string, password: string): Promise<void> {
 
 /** Sends what is queued if it can, then clears the device, offline too. */
 export async function signOut(): Promise<void> {
+  const user = active?.user;
   const { online, waiting } = syncStatusStore.getState();
   if (online && waiting > 0) await withBooks(({ schedule }) => schedule.syncNow()).catch(() => undefined);
   const token = active?.token;
-  await clearDevice();
+  await clearDevice(user);
   // Offline, the token is gone from the device and lapses on the server by itself.
   if (token) postLogout(token).catch(() => undefined);
 }
@@ -134,11 +137,11 @@ export async function signOut(): Promise<void> {
 /** The device is cleared only once the server has deleted its copy. */
 export async function deleteAllData(): Promise<void> {
   await tokenChanges.take(async () => {
-    const token = active?.token;
+    const { token, user } = active ?? {};
     await deleteCloudData().catch((fault: unknown) => {
       if (fault instanceof ApiError && fault.code === "unreachable") tokenAskedToDelete = token;
       throw fault;
     });
-    await clearDevice();
+    await clearDevice(user);
   });
 }

@@ -23,6 +23,8 @@ interface SyncStatus {
   /** How many changes are queued. */
   waiting: number;
   refused: readonly Refusal[];
+  /** Changes that may not have been sent could not be read from the device. */
+  lostChanges: boolean;
   /** One sync has finished since the books were opened. */
   hasSynced: boolean;
 }
@@ -53,7 +55,13 @@ export const useShown = create<Shown>(() => ({ engine: undefined, books: BLANK_B
 
 export const booksStatusStore = create<BooksStatus>(() => ({ phase: "opening", complete: false, unsortedCount: 0 }));
 
-export const syncStatusStore = create<SyncStatus>(() => ({ online: true, waiting: 0, refused: [], hasSynced: false }));
+export const syncStatusStore = create<SyncStatus>(() => ({
+  online: true,
+  waiting: 0,
+  refused: [],
+  lostChanges: false,
+  hasSynced: false,
+}));
 
 /** Tells no one when nothing differs, so that an idle poll renders nothing. */
 export function patch<State extends object>(store: StoreApi<State>, fields: Partial<State>): void {
@@ -69,10 +77,10 @@ function phaseOf({ books, loaded, downloaded }: EngineState): BooksStatus["phase
 
 export function showEngine(engine: BooksEngine): void {
   const state = engine.state();
-  const { books = BLANK_BOOKS, revision, deleted, unsortedCount, waiting, refused } = state;
+  const { books = BLANK_BOOKS, revision, deleted, unsortedCount, waiting, refused, lostChanges } = state;
   patch(useShown, { engine, books, revision, deleted });
   patch(booksStatusStore, { phase: phaseOf(state), complete: state.loaded && state.downloaded, unsortedCount });
-  patch(syncStatusStore, { waiting, refused });
+  patch(syncStatusStore, { waiting, refused, lostChanges });
 }
 
 export function showNothing(): void {

@@ -22,3 +22,8 @@ export function retryRefused(...refusals: RecordAddress[]): Promise<void> {
 export function discardRefused(...refusals: RecordAddress[]): Promise<void> {
   return withBooks(({ engine }) => engine.discard(refusals));
 }
+
+/** If it cannot be saved now, the next fold saves it. */
+export function acknowledgeLoss(): Promise<void> {
+  return withBooks(({ engine }) => engine.acknowledgeLoss()).catch(() => undefined);
+}

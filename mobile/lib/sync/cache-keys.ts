@@ -12,6 +12,9 @@ export interface ListAddress {
   readonly parts: number;
 }
 
+/** Holds refusals, where every other shard holds versions. */
+export const REFUSED_SHARD = "refused";
+
 export const isCacheKey = (key: string): boolean => key.startsWith(ROOT);
 
 export const isOfNewerFormat = (key: string): boolean => isCacheKey(key) && Number(key.split("/")[1]) > CACHE_FORMAT;
@@ -20,9 +23,8 @@ const prefixFor = (userId: string) => `${ROOT}${CACHE_FORMAT}/${encodeURICompone
 
 export const belongsTo = (userId: string, key: string): boolean => key.startsWith(prefixFor(userId));
 
-/** In any format. */
-export const isAnotherUsers = (userId: string, key: string): boolean =>
-  key.split("/")[2] !== encodeURIComponent(userId);
+/** The id of the user whose key it is, in any format. */
+export const ownerOf = (key: string): string => decodeURIComponent(key.split("/")[2] ?? "");
 
 export const manifestKey = (userId: string): string => `${prefixFor(userId)}manifest`;
 
@@ -48,4 +50,13 @@ export function wholeLists(keys: readonly string[]): ListAddress[] {
     if (address?.parts === seen) lists.push(address);
   }
   return lists.sort((a, b) => a.serial - b.serial);
+}
+
+/**
+ * Of what other users left on the device, all that the server can give back. Their journals wait for their return.
+ * A refused record is in no journal, so a user who has one keeps everything.
+ */
+export function othersSpareKeys(userId: string, keys: readonly string[]): string[] {
+  const keptWhole = new Set([userId, ...keys.filter((key) => addressOf(key)?.name === REFUSED_SHARD).map(ownerOf)]);
+  return keys.filter((key) => !keptWhole.has(ownerOf(key)) && addressOf(key)?.area !== "journal");
 }

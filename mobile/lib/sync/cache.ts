@@ -1,11 +1,12 @@
 import {
   addressOf,
   belongsTo,
-  isAnotherUsers,
   isCacheKey,
   isOfNewerFormat,
   type ListAddress,
   manifestKey,
+  othersSpareKeys,
+  ownerOf,
   partKeys,
   wholeLists,
 } from "./cache-keys";
@@ -29,6 +30,8 @@ export interface Marks {
   readonly downloaded: boolean;
   /** The server may lack records that are no longer queued. */
   readonly mustResend: boolean;
+  /** Changes that the server may never have had could not be read, and the user has yet to acknowledge it. */
+  readonly lostChanges?: boolean;
 }
 
 /** The first step that is still queued, and how many of its writes the server has answered. */
@@ -54,8 +57,16 @@ export class NewerFormatError extends Error {
   }
 }
 
-export async function clearCache(storage: Pick<Vault, "keys" | "remove">): Promise<void> {
-  await storage.remove((await storage.keys()).filter(isCacheKey));
+/** Removes a user's cache. If no one else's is left, the key goes first, so that what a crash leaves cannot be read. */
+export async function clearCache(
+  storage: Pick<Vault, "keys" | "remove">,
+  userId: string,
+  destroyKey: () => Promise<void>,
+): Promise<void> {
+  const keys = (await storage.keys()).filter(isCacheKey);
+  const own = keys.filter((key) => ownerOf(key) === userId);
+  if (own.length === keys.length) await destroyKey();
+  await storage.remove(own);
 }
 
 const isStep = ({ area }: ListAddress) => area === "journal";
@@ -77,11 +88,11 @@ export class Cache {
     private readonly host: Host,
   ) {}
 
-  /** Removes what another user left. Throws `NewerFormatError` before it touches anything. */
+  /** Removes other users' books, but not their unsent changes. Throws `NewerFormatError` before it touches anything. */
   async open(): Promise<{ manifest: Manifest; journal: ListAddress[]; lastStep: number }> {
     const keys = (await this.vault.keys()).filter(isCacheKey);
     if (keys.some(isOfNewerFormat)) throw new NewerFormatError();
-    await this.remove(keys.filter((key) => isAnotherUsers(this.userId, key)));
+    await this.remove(othersSpareKeys(this.userId, keys));
 
     const ownKeys = keys.filter((key) => belongsTo(this.userId, key));
     const lists = wholeLists(ownKeys);

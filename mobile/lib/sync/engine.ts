@@ -34,6 +34,8 @@ export interface EngineState {
   readonly deleted: readonly Version<"transaction">[];
   readonly waiting: number;
   readonly refused: readonly Refusal[];
+  /** Changes that may not have been sent could not be read. True, across restarts, until `acknowledgeLoss`. */
+  readonly lostChanges: boolean;
 }
 
 /** One user's books on one device. It starts to load when made, and has no timer: its owner says when to sync and fold. */
@@ -42,6 +44,7 @@ export class BooksEngine {
   readonly loaded: Promise<void>;
 
   private readonly host: Host;
+  private readonly onChange: () => void;
   private readonly cache: Cache;
   private readonly replica: Replica;
   private readonly recorder: Recorder;
@@ -52,6 +55,7 @@ export class BooksEngine {
   constructor({ userId, vault, remote, host, onChange: tell }: EngineSetup) {
     const onChange = () => void (this.recorder.isHalfLaid || tell?.());
     this.host = host;
+    this.onChange = onChange;
     this.cache = new Cache(vault, userId, host);
     this.replica = new Replica(this.cache);
     this.recorder = new Recorder(this.replica, host, { whenLoaded: () => this.loaded, onChange });
@@ -70,6 +74,7 @@ export class BooksEngine {
       deleted: ledger.view.deleted(),
       waiting: outbox.waiting(),
       refused: outbox.refused(),
+      lostChanges: Boolean(marks.lostChanges),
     };
   }
 
@@ -116,6 +121,13 @@ export class BooksEngine {
   async discard(addresses: readonly RecordAddress[]): Promise<void> {
     await this.sync();
     await this.requests.take(() => this.synchronizer.discard(addresses));
+  }
+
+  async acknowledgeLoss(): Promise<void> {
+    await this.loaded;
+    this.replica.marks = { ...this.replica.marks, lostChanges: undefined };
+    this.onChange();
+    await this.fold();
   }
 
   /** Lets the steps under way reach the disk, and writes nothing after them. */

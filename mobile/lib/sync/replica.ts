@@ -1,12 +1,20 @@
 import { mergeVersions, type Version } from "@tracker/core/sync/version";
 import { type Cache, FIRST_MARKS, type Manifest, type Marks, type ShardEntry } from "./cache";
-import type { ListAddress } from "./cache-keys";
+import { type ListAddress, REFUSED_SHARD } from "./cache-keys";
 import { Ledger } from "./ledger";
 import { Outbox, type Refusal } from "./outbox";
-import { BASE_SHARD, inLoadingOrder, isUnsorted, REFUSED_SHARD, shareRepeatedTexts } from "./shards";
+import { BASE_SHARD, inLoadingOrder, isUnsorted, shareRepeatedTexts } from "./shards";
 import { Turns } from "./turns";
 
 type ChangedShards = Map<string, readonly (Version | Refusal)[]>;
+
+/** An unsent change is in its step and, once folded, in a shard too. A refused one is only in a shard. */
+function mayHaveLostChanges(damaged: readonly ListAddress[], { shards, folded }: Manifest): boolean {
+  const steps = damaged.filter(({ area }) => area === "journal");
+  if (steps.some(({ serial }) => serial > folded)) return true;
+  const lostRecords = damaged.some(({ area, name }) => area === "shard" && name !== REFUSED_SHARD);
+  return lostRecords && (steps.length > 0 || shards.some(({ name }) => name === REFUSED_SHARD));
+}
 
 /** This device's copy of the books: in memory, and on disk as shards plus the journal of steps since. */
 export class Replica {
@@ -23,6 +31,7 @@ export class Replica {
   private storedRefusals = this.outbox.refused();
   private unloaded: ShardEntry[] = [];
   private lastStep = 0;
+  private readonly damaged: ListAddress[] = [];
   /** True at the start, since the last run may have been cut short. */
   private mayHaveLitter = true;
   private readonly appending = new Turns();
@@ -50,6 +59,7 @@ export class Replica {
     for (const step of journal) {
       if (queueHead.step <= step.serial && step.serial <= folded) await this.loadStep(step, manifest);
     }
+    if (mayHaveLostChanges(this.damaged, manifest)) this.marks = { ...this.marks, lostChanges: true };
     this.storedRefusals = this.outbox.refused();
     this.isLoaded = true;
   }
@@ -95,7 +105,7 @@ export class Replica {
           });
     if (isWhole) return;
     this.ledger.markChanged(shard.name);
-    this.startAfresh();
+    this.startAfresh(shard);
   }
 
   private async loadStep(step: ListAddress, { folded, queueHead }: Manifest): Promise<void> {
@@ -110,12 +120,13 @@ export class Replica {
         else this.ledger.merge(write);
       }
     });
-    if (!isWhole) this.startAfresh();
+    if (!isWhole) this.startAfresh(step);
     this.outbox.add(step.serial, writes, isWhole ? sent : 0);
   }
 
   /** After damage, each side may hold what the other has lost. */
-  private startAfresh(): void {
+  private startAfresh(damaged: ListAddress): void {
+    this.damaged.push(damaged);
     this.marks = { ...this.marks, cursor: 0, downloaded: false, mustResend: true };
   }
 

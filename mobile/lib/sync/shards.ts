@@ -7,8 +7,6 @@ import type { ShardEntry } from "./cache";
 
 /** The business, its accounts and the other small records, which every screen needs. */
 export const BASE_SHARD = "base";
-/** Holds refusals, where every other shard holds versions. */
-export const REFUSED_SHARD = "refused";
 
 export const isInBaseShard = (type: RecordType): boolean => type !== "transaction" && type !== "trip";
 

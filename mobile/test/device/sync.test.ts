@@ -1,3 +1,4 @@
+import { randomBytes } from "node:crypto";
 import { autoCreate, autoEdit, edit, remove, restore } from "@tracker/core/books/change";
 import { ApiError, unreachable } from "@/lib/api/api-error";
 import { aTransaction } from "../../../core/test/support/records";
@@ -130,6 +131,54 @@ test("batches shrink while the server is out of reach, and grow back", async () 
   expect(push.mock.calls.map(([operations]) => operations.length)).toEqual([25, 50, 100, 200, 400, 500]);
 });
 
+describe("unsent changes", () => {
+  const ids = (device) => device.transactions.map(({ id }) => id).sort();
+  const damageStep = (at) => phone.disk.damage(phone.disk.keysLike(/journal/)[at]);
+
+  beforeEach(async () => {
+    await phone.engine.fold();
+    for (const id of ["b", "c", "d"]) await phone.commit(put({ id }));
+  });
+
+  test("outlive a damaged neighbour, whose loss is told until it is acknowledged", async () => {
+    damageStep(1);
+    expect((await phone.open()).state.lostChanges).toBe(true);
+    await syncAll();
+    await phone.engine.fold();
+    expect(ids(laptop)).toEqual(["a", "b", "d"]);
+    expect((await phone.open()).state.lostChanges).toBe(true);
+    await phone.engine.acknowledgeLoss();
+    expect([phone.state.lostChanges, (await phone.open()).state.lostChanges]).toEqual([false, false]);
+  });
+
+  test("are sent from their shard when their folded step is damaged, with no alarm", async () => {
+    await phone.engine.fold();
+    damageStep(1);
+    await phone.open();
+    await syncAll();
+    expect([ids(laptop), phone.state.lostChanges]).toEqual([["a", "b", "c", "d"], false]);
+  });
+
+  test("are told as lost with the key, but a key lost with nothing unsent is no alarm", async () => {
+    for (const device of [phone, laptop]) {
+      await device.engine.fold();
+      device.key = randomBytes(32);
+      await (await device.open()).engine.sync();
+    }
+    expect([ids(phone), phone.state.lostChanges, laptop.state.lostChanges]).toEqual([["a"], true, false]);
+  });
+
+  test("are all that another user's sign-in leaves of the books, and are sent on their owner's return", async () => {
+    await phone.engine.fold();
+    const other = await new TestDevice({ disk: phone.disk, key: phone.key }).open();
+    expect([other.state.books, other.state.waiting]).toEqual([undefined, 0]);
+    expect(phone.disk.keysLike(/shard|manifest/)).toEqual([]);
+    await phone.open();
+    await syncAll();
+    expect([ids(phone), ids(laptop)]).toEqual(Array(2).fill(["a", "b", "c", "d"]));
+  });
+});
+
 describe("a write that the server refuses", () => {
   beforeEach(async () => {
     phone.now = () => server.now + 10 * DAY;
@@ -144,6 +193,14 @@ describe("a write that the server refuses", () => {
       refused: ["a", "new"].map((id) => ({ type: "transaction", id, message: "date: is later than today" })),
     });
     expect(laptop.transactions.map(({ id }) => id).sort()).toEqual(["a", "b"]);
+  });
+
+  test("outlives another user's sign-in, and is told as lost if its shard is damaged", async () => {
+    await phone.engine.fold();
+    await new TestDevice({ disk: phone.disk, key: phone.key }).open();
+    expect([(await phone.open()).transaction("new").date, phone.state.lostChanges]).toEqual(["2026-12-20", false]);
+    phone.disk.damage(phone.disk.keysLike(/2026-12/)[0]);
+    expect((await phone.open()).state.lostChanges).toBe(true);
   });
 
   test("can be sent again", async () => {

@@ -1,14 +1,16 @@
-import { act, renderHook } from "@testing-library/react-native";
+import { act, render, renderHook, screen } from "@testing-library/react-native";
 import { edit, remove } from "@tracker/core/books/change";
 import { Buffer } from "node:buffer";
+import { RefusedNotice } from "@/components/settings/RefusedNotice";
 import { unreachable } from "@/lib/api/api-error";
 import { postLogout } from "@/lib/api/auth";
 import { api } from "@/lib/api/client";
+import "@/lib/i18n";
 import { commit, currentBooks, undo, useBooks, useBooksStatus, useRecentlyDeleted } from "@/lib/store/books";
 import { deleteAllData, logIn, signOut, startSession, useSession, verifyCode, requestCode } from "@/lib/store/session";
 import { syncNow, useSyncStatus } from "@/lib/store/sync-status";
 import { aTransaction, recordsToUpload } from "../../../core/test/support/records";
-import { onServer } from "./support/app";
+import { onServer, press } from "./support/app";
 import { deviceSecrets, deviceStorage, setDiskFull, setNetworkConnected } from "./support/device-mocks";
 
 const PASSWORD = "a long test password";
@@ -67,6 +69,34 @@ test("a device that has lost its key downloads the books again", async () => {
   await restartApp();
   expect(useBooksStatus.getState()).toMatchObject({ phase: "ready", complete: true });
   expect(descriptions()).toEqual(["Paper"]);
+});
+
+test("changes lost with the key are told once", async () => {
+  goOffline();
+  await add("Unsent");
+  deviceSecrets.delete("cache-key");
+  await startSession();
+  goOnline();
+  await syncNow();
+  render(<RefusedNotice />);
+  await press(/could not be read/);
+  await act(restartApp);
+  expect(screen.queryByText(/could not be read/)).toBeNull();
+});
+
+test("changes that met a 401 wait while another user signs in and out", async () => {
+  await postLogout(JSON.parse(deviceSecrets.get("session")).token);
+  await Promise.all([whenSignedOut(), add("Unsent")]);
+  await onServer("signUp", `other-${email}`, PASSWORD);
+  await logIn(`other-${email}`, PASSWORD);
+  await syncNow();
+  expect([descriptions(), useSyncStatus.getState().waiting]).toEqual([[], 0]);
+  await signOut();
+  expect(storedBooks().map(([key]) => key)).toEqual(storedBooks().map(() => expect.stringContaining("/journal/")));
+
+  await logIn(email, PASSWORD);
+  await syncNow();
+  expect([descriptions(), useSyncStatus.getState().waiting]).toEqual([["Unsent", "Paper"], 0]);
 });
 
 test("a newer cache is refused untouched", async () => {

@@ -168,11 +168,12 @@ const expireThenSameUser: Action = async (world, client) => {
 const expireThenOtherUser: Action = async (world, client) => {
   await expireWithFullQueue(world, client);
   await world.signIn(client, "other@example.com");
-  world.model.deviceLostAll(client.name);
+  world.model.deviceLostShard(client.name);
   await client.engine.sync();
   assert.deepEqual(await world.server.records(client.token), [], "one user's queue went to another's books");
   assert.deepEqual([client.state.books, client.state.revision], [undefined, 0], "one user saw another's books");
   await world.signIn(client);
+  assert.ok(client.state.waiting > 0, "another user's sign-in emptied the queue");
 };
 
 const backUpOrRestoreServer: Action = async (world) => {

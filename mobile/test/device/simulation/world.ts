@@ -138,7 +138,8 @@ export class World {
         assert.deepEqual({ waiting, refused, downloaded }, { waiting: 0, refused: [], downloaded: true });
         await client.open();
       }
-      assert.deepEqual(client.disk.keysLike(/journal/), [], `${client.name} keeps a journal that it no longer needs`);
+      const journal = client.disk.keysLike(new RegExp(`${client.userId}/journal`));
+      assert.deepEqual(journal, [], `${client.name} keeps a journal that it no longer needs`);
     }
   }
 
