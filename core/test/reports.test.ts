@@ -82,6 +82,19 @@ describe("the tax form", () => {
     ]);
   });
 
+  test("a grant is in the T2125's gross profit, but not in Schedule 125's", () => {
+    const grant = aTransaction({ direction: "income", categoryId: "grants", amountCents: 70000 });
+    const grossProfit = (structure) => {
+      const granted = booksWith({
+        ...records,
+        transactions: [...records.transactions, grant],
+        business: aBusiness({ structure }),
+      });
+      return taxForm(buildReport(granted, YEAR), structure)[1].rows.find(({ line }) => line === "8519").cents;
+    };
+    expect([grossProfit("sole"), grossProfit("incorporated")]).toEqual([1065000, 995000]);
+  });
+
   test("Schedule 125 takes meals and vehicle costs whole, and Schedule 1 adds back the rest", () => {
     expect(formOf("incorporated").slice(2)).toEqual([
       "8523=8000 8810=-10000 8910=10000 9270=3000 9281=150000 9367=161000 9368=166000",

@@ -21,6 +21,7 @@ export interface FormSection {
 }
 
 const COST_OF_SALES_LINES = ["8320", "8360"];
+const SALES_LINE = "8000";
 const VEHICLE_LINE = "9281";
 const HOME_LINE = "9945";
 const OTHER_EXPENSES_LINE = "9270";
@@ -37,12 +38,14 @@ function total(line: string, rows: readonly FormRow[], cents = centsOf(rows)): F
   return { line, cents, categories: categoriesOf(rows), isTotal: true };
 }
 
-function partsOf(lines: readonly FormRow[]) {
+function partsOf(form: FormName, lines: readonly FormRow[]) {
   const isIncome = ({ categories }: FormRow) => categories.some(({ category }) => category.kind === "income");
   const isCostOfSales = ({ line }: FormRow) => COST_OF_SALES_LINES.includes(line);
   const income = lines.filter(isIncome);
   const costs = lines.filter(isCostOfSales);
-  const grossProfit = total("8519", [...income, ...costs], centsOf(income) - centsOf(costs));
+  // The T2125 takes gross profit from all income, and Schedule 125 from sales alone.
+  const earned = form === "s125" ? income.filter(({ line }) => line === SALES_LINE) : income;
+  const grossProfit = total("8519", [...earned, ...costs], centsOf(earned) - centsOf(costs));
   const opening: FormSection[] = [{ name: "income", rows: [...income, total("8299", income)] }];
   if (costs.length) opening.push({ name: "costOfSales", rows: [...costs, total("8518", costs), grossProfit] });
   return { opening, income, costs, expenses: lines.filter((line) => !isIncome(line) && !isCostOfSales(line)) };
@@ -54,7 +57,7 @@ function t2125(report: Report, yearEnd: YearEnd): FormSection[] {
     .map((sum) => row(sum.line === VEHICLE_LINE ? { ...sum, cents: yearEnd.vehicle.claimCents } : sum))
     // The form lists other expenses last, out of number order.
     .sort((a, b) => Number(a.line === OTHER_EXPENSES_LINE) - Number(b.line === OTHER_EXPENSES_LINE));
-  const { opening, expenses } = partsOf(lines);
+  const { opening, expenses } = partsOf("t2125", lines);
   const home = row({ line: HOME_LINE, cents: yearEnd.home.claimCents, categories: yearEnd.home.costs });
   const net = [total("9369", lines, yearEnd.beforeHomeCents), home, total("9946", [...lines, home], report.netCents)];
   return [
@@ -72,7 +75,7 @@ function schedule125(report: Report, yearEnd: YearEnd): FormSection[] {
     return businessCostCents - deductibleCents;
   };
   const lines = report.formLines.map((sum) => row({ ...sum, cents: sum.cents + disallowedHalf(sum.categories) }));
-  const { opening, income, costs, expenses } = partsOf(lines);
+  const { opening, income, costs, expenses } = partsOf("s125", lines);
   const allExpenses = total("9368", [...costs, ...expenses]);
   const vehicleCosts = report.expenses.filter(({ category }) => category.group === "vehicle");
   const addBacks = [
