@@ -26,6 +26,8 @@ const FILE_PROBLEMS: Record<FileProblem, string> = {
   unclosed_quote: "A quotation mark is never closed. Remove it, or download the file again.",
   two_layouts: "A second header names other columns. Import each table as its own file.",
   dates_rewritten: "A spreadsheet rewrote some dates and may have swapped day and month. Use the bank's own file.",
+  dates_as_numbers:
+    "A spreadsheet seems to have saved the dates as numbers, such as 46023. Format that column as dates, or use the bank's own file.",
 };
 
 const ROW_PROBLEMS: Record<RowProblem, string> = {

@@ -88,7 +88,8 @@ export type FileProblem =
   | "cut_short"
   | "unclosed_quote"
   | "two_layouts"
-  | "dates_rewritten";
+  | "dates_rewritten"
+  | "dates_as_numbers";
 
 /** The whole file is refused. */
 export class StatementRefusal extends Error {

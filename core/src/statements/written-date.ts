@@ -25,6 +25,8 @@ const MONTHS = [
 const WEEKDAY =
   /^(?:(?:mon|tue|wed|thu|fri|sat|sun|lun|mer|jeu|ven|sam|dim)[a-z]*|mardi|mar(?=[.,]* \d+ [a-z]{3}))[.,]* /;
 const TIME = /(?:t|,? (?:at |a )?)\d{1,2}(?::| ?h ?)\d\d.*$/;
+/** The count of days that a spreadsheet leaves when a date loses its format. */
+export const SERIAL_DATE = /^([3-5]\d{4})(?:[.,]\d+)?$/;
 const COMPACT = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:t?\d{4,6}(?:\.\d+)?z?)?(?:\[.*\])?$/;
 const THREE_PARTS = /^(\d{1,4}|[a-z]{3,9})[-/., ]*?(?:[-/., ]|\b|(?=[a-z]))(\d{1,2}|[a-z]{3,9})([-/., ]*)(\d{1,4})\.?$/;
 
@@ -65,7 +67,7 @@ export function isWrittenDate(cell: string): boolean {
 
 /** In a column known to hold dates, a spreadsheet may have left a count of days, or made a number of 20260131. */
 export function readDateCell(cell: string): DateReadings {
-  const serial = /^([3-5]\d{4})(?:[.,]\d+)?$/.exec(cell);
+  const serial = SERIAL_DATE.exec(cell);
   if (serial) return inEveryOrder(plusDays("1899-12-30", Number(serial[1])));
   return readWrittenDate(cell.replace(/^(\d\d)[\s,.]?(\d{3})[\s,.]?(\d{3})(?:[.,]0+)?$/, "$1$2$3"));
 }

@@ -32,6 +32,26 @@ describe("dates", () => {
     expect(read(rewritten).question).toBe("dateOrder");
   });
 
+  test.each([
+    ["lie closer together", ["01/04/2026", "02/04/2026"]],
+    ["are in order", ["10/01/2026", "09/03/2026", "11/06/2026"]],
+    ["are not in the future", ["05/01/2027"]],
+  ])("a known bank's dates are asked about if day first they %s", (_why, dates) => {
+    const file = (written) => lines(...written.map((date, at) => `${date},SHOP ${at},1.00,,${9 - at}.00`));
+    expect(read(file(dates)).question).toBe("dateOrder");
+  });
+
+  test("a known bank's few early days are month first", () => {
+    const statement = read(lines("04/01/2026,STAPLES,5.00,,95.00", "04/02/2026,ESSO,5.00,,90.00"));
+    expect([statement.question, statement.rows[1].date]).toEqual([undefined, "2026-04-02"]);
+  });
+
+  test("a spreadsheet's counts of days are read under a heading, and named as the cause without one", () => {
+    const rows = ["46113,STAPLES,-46.33", "46114,ESSO,-12.00"];
+    expect(brief(read(lines(HEADER, ...rows)))).toEqual(["2026-04-01 STAPLES -4633", "2026-04-02 ESSO -1200"]);
+    expect(() => read(lines(...rows))).toThrow("dates_as_numbers");
+  });
+
   test("a known bank's monthly interest is month first", () => {
     const statement = read(
       lines("01/01/2026,INTEREST,,1.00,1.00", "02/01/2026,INTEREST,,1.00,2.00", "03/01/2026,INTEREST,,1.00,3.00"),

@@ -21,10 +21,27 @@ function withoutUnlikelyYears(orders: DateOrder[], spellings: readonly DateSpell
   return orders.filter((order) => years(order) === fewest);
 }
 
-/** Unrelated rows that all fall on the same day of different months were rewritten day first by a spreadsheet. */
-function looksDayFirst(spellings: readonly DateSpelling[]): boolean {
-  const days = spellings.map(({ readings }) => dayOfMonth(readings.mdy));
-  return distinct(days) === 1 && distinct(spellings.map(({ description }) => description)) >= 3;
+/** How a file's days lie when they are read in one order. */
+function runOf(spellings: readonly DateSpelling[], order: DateOrder, today: Day) {
+  const days = spellings.flatMap(({ readings }) => readings[order] ?? []);
+  const gaps = days.slice(1).map((day, at) => Date.parse(day) - Date.parse(days[at] ?? day));
+  return {
+    length: gaps.reduce((sum, gap) => sum + Math.abs(gap), 0),
+    isSorted: gaps.every((gap) => gap >= 0) || gaps.every((gap) => gap <= 0),
+    isPast: days.every((day) => day <= today),
+  };
+}
+
+/**
+ * A spreadsheet may have rewritten a month-first bank's dates day first. That is suspected when reading them so brings
+ * them closer together, puts them in order, or takes them out of the future. One charge a month is the exception.
+ */
+function looksDayFirst(spellings: readonly DateSpelling[], today: Day): boolean {
+  const [asWritten, swapped] = [runOf(spellings, "mdy", today), runOf(spellings, "dmy", today)];
+  if (swapped.isPast && !asWritten.isPast) return true;
+  const isMonthly =
+    distinct(spellings.map(({ readings, description }) => `${dayOfMonth(readings.mdy)} ${description}`)) === 1;
+  return !isMonthly && (swapped.length < asWritten.length || (swapped.isSorted && !asWritten.isSorted));
 }
 
 /** A day-first spreadsheet swaps the dates that it can read, rewrites them, and leaves those after the 12th alone. */
@@ -40,6 +57,7 @@ export function findDateOrder(
   spellings: readonly DateSpelling[],
   bankIsMonthFirst: boolean,
   chosen: DateOrder | undefined,
+  today: Day,
 ): { order: DateOrder; isSure: boolean; doubtful?: DoubtfulDate } {
   const dates = spellings.filter(({ readings }) => DATE_ORDERS.some((order) => readings[order]));
   const isOpen = ({ readings }: DateSpelling) => distinct(DATE_ORDERS.map((order) => readings[order])) > 1;
@@ -57,6 +75,6 @@ export function findDateOrder(
   const { line, value, readings } = example;
   const days = orders.map((each) => ({ order: each, day: readings[each] }));
   const isBanksOwn = bankIsMonthFirst && fitting.includes("mdy") && open.every((date) => date.value.includes("/"));
-  const isSure = isAnswered || (isBanksOwn && order === "mdy" && !looksDayFirst(open));
+  const isSure = isAnswered || (isBanksOwn && order === "mdy" && !looksDayFirst(dates, today));
   return { order, isSure, doubtful: { line, value, days, readAs: order } };
 }

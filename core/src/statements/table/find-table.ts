@@ -2,7 +2,7 @@ import { derivedId } from "../../records/derived-id";
 import { foldText } from "../../text/fold";
 import { StatementRefusal } from "../statement";
 import { readWrittenAmount } from "../written-amount";
-import { isWrittenDate } from "../written-date";
+import { isWrittenDate, SERIAL_DATE } from "../written-date";
 import { type BankLayout, HEADED_LAYOUTS } from "./bank-layouts";
 import { cellsAt, type Columns, filledWidth, firstFilled, holdsForMost, type Line } from "./columns";
 import { bareLayoutOf, guessColumns } from "./guess-columns";
@@ -46,9 +46,19 @@ function headedTable(header: Line, lines: readonly Line[]): Table {
   return { lines, header, columns, width: filledWidth(header), layout, layoutKey, isGuessed: false };
 }
 
+/** With no heading to say that they are dates, counts of days could as well be cheque numbers, so they are not read. */
+function refusalOfUndated(sample: readonly Line[]): StatementRefusal {
+  const isCounted = ({ cells }: Line) =>
+    cells.some((cell) => SERIAL_DATE.test(cell)) && cells.filter((cell) => readWrittenAmount(cell)).length > 1;
+  return holdsForMost(sample, isCounted)
+    ? new StatementRefusal("dates_as_numbers", sample.find(isCounted)?.number)
+    : new StatementRefusal("not_a_statement");
+}
+
 function bareTable(allLines: readonly Line[]): Table {
-  const dated = allLines.slice(0, LINES_SAMPLED).filter(isDatedAmount);
-  if (dated.length === 0) throw new StatementRefusal("not_a_statement");
+  const opening = allLines.slice(0, LINES_SAMPLED);
+  const dated = opening.filter(isDatedAmount);
+  if (dated.length === 0) throw refusalOfUndated(opening);
   const margin = Math.min(...dated.map(({ cells }) => cells.findIndex(Boolean)));
   const shifted = (line: Line) => (margin ? { ...line, cells: line.cells.slice(margin) } : line);
   const [lines, sample] = [allLines.map(shifted), dated.map(shifted)];

@@ -47,7 +47,7 @@ export function readTable(table: Table, choices: ImportChoices, today: Day): Sta
   const columns = withChoices(table.columns, choices.columns);
   const spellings = spellingsOf(lines, columns);
   const isMonthFirst = Boolean(layout?.monthFirst) && columns.date === table.columns.date;
-  const dates = findDateOrder([...spellings.values()], isMonthFirst, choices.dateOrder);
+  const dates = findDateOrder([...spellings.values()], isMonthFirst, choices.dateOrder, today);
   const entries = readEntries(table, columns, (value) => spellings.get(value)?.readings[dates.order]);
 
   const isPairNamed = !columns.amount && (!table.isGuessed || choices.columns?.out !== undefined);

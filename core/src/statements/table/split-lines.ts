@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 import { StatementRefusal } from "../statement";
-import { isWrittenDate } from "../written-date";
+import { isWrittenDate, SERIAL_DATE } from "../written-date";
 import type { Line } from "./columns";
 import { isHeader } from "./headings";
 
@@ -14,12 +14,14 @@ function parse(text: string, delimiter: string) {
   return Papa.parse<string[]>(tight, { delimiter, newline: "\n" });
 }
 
+const mayBeDate = (cell: string) => isWrittenDate(cell) || SERIAL_DATE.test(cell);
+
 /** Papa Parse's own guess is thrown off by a title and by decimal commas. The right separator sets dates apart. */
 function separatorOf(text: string): string | undefined {
   const sample = text.trimStart().slice(0, SAMPLE_CHARACTERS);
   const scores = SEPARATORS.map((separator) => {
     const rows = parse(sample, separator).data.map((cells) => cells.slice(0, MOST_COLUMNS).map((cell) => cell.trim()));
-    return rows.filter((cells) => cells.length > 1 && (cells.some(isWrittenDate) || isHeader(cells))).length;
+    return rows.filter((cells) => cells.length > 1 && (cells.some(mayBeDate) || isHeader(cells))).length;
   });
   const best = Math.max(...scores);
   return best > 0 ? SEPARATORS[scores.indexOf(best)] : undefined;
