@@ -1,3 +1,4 @@
+import type { BankMessages } from "@tracker/core/banks/link-wire";
 import { describeProblems } from "@tracker/core/records/record-types";
 import type { ApiErrorBody } from "@tracker/core/sync/wire";
 import type { z } from "zod";
@@ -6,15 +7,17 @@ import type { z } from "zod";
 export class Refusal extends Error {
   readonly status: number;
   readonly code: string;
+  readonly details: BankMessages;
 
-  constructor(status: number, code: string, message: string) {
+  constructor(status: number, code: string, message: string, details: BankMessages = {}) {
     super(message);
     this.status = status;
     this.code = code;
+    this.details = details;
   }
 
   toBody(): ApiErrorBody {
-    return { error: { code: this.code, message: this.message } };
+    return { error: { code: this.code, message: this.message, ...this.details } };
   }
 }
 

@@ -15,6 +15,11 @@ export interface LinkStart {
   setupUrl?: string;
 }
 
+/** On a reply or in its `error`: what the aggregator says went wrong, in its own words. Show them as plain text. */
+export interface BankMessages {
+  bankMessages?: string[];
+}
+
 export interface BankAccount {
   /** The server keeps it the same across relinking, whatever the aggregator does. */
   externalId: string;
@@ -28,7 +33,7 @@ export interface BankAccount {
  * `POST /links/complete`, with `linkId` and, where it was asked for, `setupToken`. A token can be refused with 400
  * `invalid_setup_token` or `setup_token_used`. After a 502 or a lost reply, the same token can be sent again.
  */
-export interface LinkCompletion {
+export interface LinkCompletion extends BankMessages {
   linkId: string;
   accounts: BankAccount[];
   /** The names of the accounts that are not in Canadian dollars. */
@@ -46,5 +51,5 @@ export interface BankRow {
 }
 
 /** `POST /links/:id/sync`. A bank that cannot be reached is 502 `bank_unreachable`. */
-export type LinkSync =
-  { status: "active"; accounts: { externalId: string; transactions: BankRow[] }[] } | { status: "needs_reauth" };
+export type LinkSync = BankMessages &
+  ({ status: "active"; accounts: { externalId: string; transactions: BankRow[] }[] } | { status: "needs_reauth" });

@@ -10,7 +10,7 @@ export const accountsOnLink = ({ accounts }: Books, linkId: string): Account[] =
 
 const distinctLinks = (accounts: readonly Account[]) => [...new Set(accounts.flatMap(({ linkId }) => linkId ?? []))];
 
-export const linksInUse = ({ accounts }: Books): string[] => distinctLinks(openAccounts(accounts));
+export const linksInUse = ({ accounts }: Pick<Books, "accounts">): string[] => distinctLinks(openAccounts(accounts));
 
 /** Links whose accounts were all removed, and which the server should therefore forget. */
 export function abandonedLinks(books: Books): string[] {

@@ -1,3 +1,4 @@
+import type { BankMessages } from "../banks/link-wire";
 import type { RecordType } from "../records/record-types";
 import { AUTOMATIC_STAMP, isDeleted, type Version } from "./version";
 
@@ -14,7 +15,7 @@ export const SERVER_TIME_HEADER = "x-server-time";
 export const HISTORY_HEADER = "x-history";
 
 export interface ApiErrorBody {
-  error: { code: string; message: string };
+  error: { code: string; message: string } & BankMessages;
 }
 
 export interface User {

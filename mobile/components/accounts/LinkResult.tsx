@@ -8,8 +8,9 @@ import type { LinkOutcome } from "@/lib/banks/link";
 import { useFormat } from "@/lib/i18n/format";
 import { useBooks } from "@/lib/store/books";
 import { AccountRow } from "./AccountRow";
+import { BankMessageNotices } from "./BankMessageNotices";
 
-export function LinkResult({ outcome: { linkId, leftOut, fetched } }: { outcome: LinkOutcome }) {
+export function LinkResult({ outcome: { linkId, leftOut, fetched, bankMessages } }: { outcome: LinkOutcome }) {
   const { t } = useTranslation();
   const format = useFormat();
   const accounts = accountsOnLink(useBooks(), linkId);
@@ -20,6 +21,7 @@ export function LinkResult({ outcome: { linkId, leftOut, fetched } }: { outcome:
       ) : (
         <Notice text={t("accounts.linking.notFetched")} />
       )}
+      <BankMessageNotices messages={bankMessages} />
       <Section caption={t("accounts.linking.done", { count: accounts.length })}>
         {accounts.length > 0 && (
           <Card>

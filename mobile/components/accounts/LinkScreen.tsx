@@ -14,6 +14,7 @@ import { problemText } from "@/lib/i18n";
 import { openTab } from "@/lib/navigation/destinations";
 import { useBooks, useBooksStatus } from "@/lib/store/books";
 import { useSyncStatus } from "@/lib/store/sync-status";
+import { BankMessageNotices } from "./BankMessageNotices";
 import { LinkResult } from "./LinkResult";
 import { SetupTokenForm } from "./SetupTokenForm";
 
@@ -27,7 +28,7 @@ export function LinkScreen() {
   const [relinked] = useState(() => accounts.find(({ id }) => id === params.account));
   const online = useSyncStatus((status) => status.online);
   const isComplete = useBooksStatus(({ complete }) => complete);
-  const { step, busy, problem, begin, choose, submitToken, retry } = useLinking(relinked);
+  const { step, busy, problem, bankMessages, begin, choose, submitToken, retry } = useLinking(relinked);
   const isUnstarted = step.name === "opening";
 
   useEffect(() => {
@@ -54,6 +55,7 @@ export function LinkScreen() {
           action={canRetry ? { label: t("common.retry"), onPress: retry } : undefined}
         />
       )}
+      <BankMessageNotices messages={bankMessages} />
       {problem === "institution_not_supported" && (
         <>
           <Button

@@ -1,4 +1,4 @@
-import { accountsToRelink } from "@tracker/core/banks/linked-accounts";
+import { accountsToRelink, linksInUse } from "@tracker/core/banks/linked-accounts";
 import type { Books } from "@tracker/core/books/books";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
@@ -6,15 +6,18 @@ import { Notice } from "@/components/ui/Notice";
 import { refreshLinkedAccounts, useRefreshStatus } from "@/lib/banks/refresh";
 import { useBooks } from "@/lib/store/books";
 import { useSyncStatus } from "@/lib/store/sync-status";
+import { BankMessageNotices } from "./BankMessageNotices";
 
 const accountsOf = (books: Books) => books.accounts;
 
 export const openRelink = (account: string) => router.push({ pathname: "/link-account", params: { account } });
 
-/** Says why linked transactions are not arriving: an expired consent, or a bank that is out of reach. */
+/** Says why linked transactions are not arriving: an expired consent, a bank out of reach, or its own message. */
 export function RelinkNotice() {
   const { t } = useTranslation();
-  const expired = accountsToRelink(useBooks(accountsOf));
+  const accounts = useBooks(accountsOf);
+  const expired = accountsToRelink(accounts);
+  const messages = useRefreshStatus((status) => status.messages);
   const hasFailed = useRefreshStatus(({ failed, refreshing }) => failed && !refreshing);
   const online = useSyncStatus((status) => status.online);
   return (
@@ -33,6 +36,7 @@ export function RelinkNotice() {
           action={{ label: t("common.retry"), onPress: refreshLinkedAccounts }}
         />
       )}
+      <BankMessageNotices messages={linksInUse({ accounts }).flatMap((linkId) => messages[linkId] ?? [])} />
     </>
   );
 }

@@ -6,6 +6,8 @@ export class ApiError extends Error {
     readonly code: string,
     message: string,
     readonly status?: number,
+    /** What the aggregator said of it. */
+    readonly bankMessages?: string[],
   ) {
     super(message);
   }

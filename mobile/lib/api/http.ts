@@ -9,7 +9,7 @@ function toApiError(fault: unknown): unknown {
   const error = fault.response?.data?.error;
   // Any other answer is a proxy's or a hotel's sign-in page, and must neither end a session nor refuse a write.
   return typeof error?.code === "string"
-    ? new ApiError(error.code, error.message, fault.response?.status)
+    ? new ApiError(error.code, error.message, fault.response?.status, error.bankMessages)
     : unreachable();
 }
 

@@ -1,4 +1,4 @@
-import type { LinkStart } from "@tracker/core/banks/link-wire";
+import type { BankMessages, LinkStart } from "@tracker/core/banks/link-wire";
 import { adoptLink, linksInUse } from "@tracker/core/banks/linked-accounts";
 import { bankLinks } from "../api/links";
 import { commit, currentBooks } from "../store/books";
@@ -8,7 +8,7 @@ export interface StartedLink extends LinkStart {
   institutionId: string;
 }
 
-export interface LinkOutcome {
+export interface LinkOutcome extends BankMessages {
   linkId: string;
   /** The names of the accounts that are not in Canadian dollars. */
   leftOut: string[];
@@ -30,6 +30,7 @@ export async function finishLink({ linkId, institutionId }: StartedLink, setupTo
   return {
     linkId,
     leftOut: completion.leftOut,
+    bankMessages: completion.bankMessages,
     fetched: inUse.includes(linkId) ? await fetchLink(linkId).catch(() => undefined) : { added: 0, foreign: 0 },
   };
 }

@@ -1,3 +1,4 @@
+import type { BankMessages } from "@tracker/core/banks/link-wire";
 import { abandonedLinks, forgetLink, linksInUse, markLink } from "@tracker/core/banks/linked-accounts";
 import { type Fetched, takeFetched } from "@tracker/core/banks/linked-rows";
 import { localDay } from "@tracker/core/calendar/day";
@@ -15,8 +16,26 @@ export interface RefreshOutcome {
   failed: boolean;
 }
 
-/** `failed` is about the last refresh, and `at` is when it began. */
-export const useRefreshStatus = create(() => ({ refreshing: false, failed: false, at: 0 }));
+interface RefreshStatus {
+  refreshing: boolean;
+  /** Of the last refresh. */
+  failed: boolean;
+  /** When it began. */
+  at: number;
+  /** What the aggregator last said, by link. */
+  messages: Readonly<Record<string, string[] | undefined>>;
+}
+
+export const useRefreshStatus = create<RefreshStatus>(() => ({
+  refreshing: false,
+  failed: false,
+  at: 0,
+  messages: {},
+}));
+
+function noteMessages(linkId: string, { bankMessages }: BankMessages): void {
+  useRefreshStatus.setState(({ messages }) => ({ messages: { ...messages, [linkId]: bankMessages } }));
+}
 
 useSession.subscribe(({ user }, before) => {
   if (user?.id !== before.user?.id) useRefreshStatus.setState(useRefreshStatus.getInitialState());
@@ -29,6 +48,7 @@ export async function fetchLink(linkId: string): Promise<Pick<Fetched, "added" |
   useRefreshStatus.setState({ at: Date.now() });
   try {
     const sync = await bankLinks.sync(linkId);
+    noteMessages(linkId, sync);
     const now = new Date();
     const fetched = takeFetched(currentBooks(), linkId, sync, {
       now: now.toISOString(),
@@ -38,6 +58,7 @@ export async function fetchLink(linkId: string): Promise<Pick<Fetched, "added" |
     await commit(fetched.changes);
     return fetched;
   } catch (fault) {
+    if (fault instanceof ApiError) noteMessages(linkId, fault);
     if (!isGone(fault)) throw fault;
     await commit(markLink(currentBooks(), linkId, "disconnected"));
     return { added: 0, foreign: 0 };

@@ -16,7 +16,7 @@ type Move = () => Promise<Step>;
 interface Linking {
   step: Step;
   busy: boolean;
-  failed?: { problem: string; move: Move };
+  failed?: { problem: string; bankMessages?: string[]; move: Move };
 }
 
 const finish = async (link: StartedLink, token?: string): Promise<Step> => ({
@@ -44,8 +44,8 @@ export function useLinking(relinked: Account | undefined) {
       try {
         setLinking({ step: await move(), busy: false });
       } catch (fault) {
-        const problem = fault instanceof ApiError ? fault.code : "unknown";
-        setLinking((now) => ({ step: now.step, busy: false, failed: { problem, move } }));
+        const { code: problem = "unknown", bankMessages }: Partial<ApiError> = fault instanceof ApiError ? fault : {};
+        setLinking((now) => ({ step: now.step, busy: false, failed: { problem, bankMessages, move } }));
       }
     }
     return { make, begin: () => void make(() => open(relinked)) };
@@ -55,6 +55,7 @@ export function useLinking(relinked: Account | undefined) {
     step,
     busy,
     problem: failed?.problem,
+    bankMessages: failed?.bankMessages,
     begin,
     choose: (institutionId: string) => make(() => start(institutionId)),
     submitToken: (link: StartedLink, token: string) => make(() => finish(link, token)),

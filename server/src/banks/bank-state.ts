@@ -22,6 +22,8 @@ export interface Feed {
   accessUrl: string;
   tokenHash: string;
   health: "active" | "needs_reauth" | "unreachable";
+  /** What the aggregator said during the last refresh. */
+  messages?: string[];
   failures: number;
   nextCheckAt: number;
   /** When each call of the last 24 hours was made. */

@@ -23,7 +23,11 @@ export interface AccountSet {
   leftOut: string[];
   /** Whether the rows are all there, and if not, whether only the user can put it right. */
   outcome: "whole" | "partial" | "needs_reauth";
+  /** The protocol requires showing these to the user. */
+  messages: string[];
 }
+
+const MAX_MESSAGE_LENGTH = 300;
 
 const transactionSchema = z.object({
   id: z.string(),
@@ -43,16 +47,16 @@ const accountSchema = z.object({
 
 /** The "Account Set" of SimpleFIN version 2, as far as it is used. */
 const accountSetSchema = z.object({
-  errlist: z.array(z.object({ code: z.string() })),
+  errlist: z.array(z.object({ code: z.string(), msg: z.string().nullish() })),
   connections: z.array(z.object({ conn_id: z.string(), name: z.string(), org_name: z.string().nullish() })),
   accounts: z.array(accountSchema),
 });
 
 const oneLine = (text: string) => text.replace(/[\s\p{Cc}]+/gu, " ").trim();
 
-const label = (text: string) =>
+const label = (text: string, length = MAX_DESCRIPTION_LENGTH) =>
   oneLine(text)
-    .slice(0, MAX_DESCRIPTION_LENGTH)
+    .slice(0, length)
     .replace(/\p{Surrogate}$/u, "");
 
 /** The protocol gives neither a type nor a number, so both come from the name. */
@@ -109,5 +113,7 @@ export function readAccountSet(body: unknown): AccountSet {
     accounts: accounts.filter(isCanadian).map(toAccount),
     leftOut: accounts.filter((account) => !isCanadian(account)).map(({ name }) => label(name)),
     outcome: needsReauth ? "needs_reauth" : errlist.length > 0 ? "partial" : "whole",
+    // `gen.api` is meant for developers.
+    messages: errlist.flatMap(({ code, msg }) => (code !== "gen.api" && label(msg ?? "", MAX_MESSAGE_LENGTH)) || []),
   };
 }

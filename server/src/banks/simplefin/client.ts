@@ -1,4 +1,5 @@
 import { unescape } from "node:querystring";
+import type { BankMessages } from "@tracker/core/banks/link-wire";
 import type { DayRange } from "@tracker/core/calendar/day";
 import { Refusal } from "../../errors";
 import { logFailure } from "../../log";
@@ -8,8 +9,14 @@ import { readAccountSet, type AccountSet } from "./account-set";
 /** What arrives after the app has stopped waiting is kept, and its retry gets it. */
 const CALL_TIMEOUT = 45_000;
 
-export const bankUnreachable = (): Refusal =>
-  new Refusal(502, "bank_unreachable", "The bank can't be reached. Try again later.");
+const MAX_MESSAGES = 5;
+
+/** The aggregator's messages, as a reply carries them. */
+export const relayed = (messages: readonly string[] = []): BankMessages =>
+  messages.length > 0 ? { bankMessages: [...new Set(messages)].slice(0, MAX_MESSAGES) } : {};
+
+export const bankUnreachable = (messages?: readonly string[]): Refusal =>
+  new Refusal(502, "bank_unreachable", "The bank can't be reached. Try again later.", relayed(messages));
 
 export const tokenRefused = (): Refusal =>
   new Refusal(
@@ -72,6 +79,6 @@ export async function fetchAccountSet(accessUrl: string, days: DayRange): Promis
   }).toString();
   const headers = { authorization: `Basic ${credentials.toString("base64")}` };
   const set = await call(url, { headers }, (body) => readAccountSet(JSON.parse(body)));
-  if (set?.outcome === "partial" && set.accounts.length + set.leftOut.length === 0) throw bankUnreachable();
+  if (set?.outcome === "partial" && set.accounts.length + set.leftOut.length === 0) throw bankUnreachable(set.messages);
   return set;
 }

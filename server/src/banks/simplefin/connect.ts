@@ -5,7 +5,7 @@ import { utcDay } from "../../time";
 import type { LinkHandle } from "../bank-file";
 import type { BankState, KnownAccount, Link } from "../bank-state";
 import type { AccountSet } from "./account-set";
-import { bankUnreachable, claimAccess, fetchAccountSet, tokenRefused } from "./client";
+import { bankUnreachable, claimAccess, fetchAccountSet, relayed, tokenRefused } from "./client";
 import { accountsOf, lastDayOf, takeRows, unusedId } from "./ledger";
 import { followSource, matchAccounts } from "./match-accounts";
 import { feedOf, reserveCall, windowEnding } from "./refresh";
@@ -34,7 +34,7 @@ async function look(handle: LinkHandle, days: DayRange): Promise<Look> {
   if (!feed) throw bankUnreachable();
   const set = await fetchAccountSet(feed.accessUrl, days);
   if (!set) throw tokenRefused();
-  if (set.outcome === "needs_reauth" && set.accounts.length === 0) throw bankUnreachable();
+  if (set.outcome === "needs_reauth" && set.accounts.length === 0) throw bankUnreachable(set.messages);
   return { days, set };
 }
 
@@ -104,6 +104,6 @@ export async function connect(handle: LinkHandle, claimAddress: URL): Promise<Om
   return handle.update((link, state) => {
     const accounts = adoptAccounts(link, state, looks, handle.now());
     dropSupersededLinks(link, state);
-    return { accounts, leftOut: looks[0].set.leftOut };
+    return { accounts, leftOut: looks[0].set.leftOut, ...relayed(looks[0].set.messages) };
   });
 }

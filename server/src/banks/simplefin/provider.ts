@@ -3,7 +3,7 @@ import { Refusal } from "../../errors";
 import { earliestDayInCanada, utcDay } from "../../time";
 import type { Feed, KnownAccount } from "../bank-state";
 import type { BankLinkProvider } from "../provider";
-import { bankUnreachable, below, claimAddressOf } from "./client";
+import { bankUnreachable, below, claimAddressOf, relayed } from "./client";
 import { connect } from "./connect";
 import { accountsOf, DAYS_OFFERED, dropOldRows, offeredRows } from "./ledger";
 import { feedOf, refreshFeed } from "./refresh";
@@ -21,6 +21,7 @@ function offerRows(feed: Feed, accounts: KnownAccount[], now: number): LinkSync 
   return {
     status: "active",
     accounts: listed.map((each) => ({ externalId: each.externalId, transactions: offeredRows(each, today) })),
+    ...relayed(feed.messages),
   };
 }
 
@@ -40,8 +41,8 @@ export function simplefinProvider(aggregator: URL): BankLinkProvider {
       await refreshFeed(handle);
       return handle.update((link, state) => {
         const feed = feedOf(link);
-        if (feed.health === "unreachable") throw bankUnreachable();
-        if (feed.health === "needs_reauth") return { status: feed.health };
+        if (feed.health === "unreachable") throw bankUnreachable(feed.messages);
+        if (feed.health === "needs_reauth") return { status: feed.health, ...relayed(feed.messages) };
         return offerRows(feed, accountsOf(state, link.id), handle.now());
       });
     },

@@ -4,7 +4,7 @@ import { DAY, HOUR, MINUTE, utcDay } from "../../time";
 import { linkIncomplete, type LinkHandle } from "../bank-file";
 import type { Feed, Link } from "../bank-state";
 import type { AccountSet } from "./account-set";
-import { fetchAccountSet } from "./client";
+import { fetchAccountSet, relayed } from "./client";
 import { accountsOf, takeRows } from "./ledger";
 import { followSource, matchAccounts } from "./match-accounts";
 
@@ -43,6 +43,10 @@ function cover({ covered }: Feed, { start, end }: DayRange): void {
   if (end > covered.end) covered.end = end;
 }
 
+function keepMessages(feed: Feed, messages: readonly string[] = []): void {
+  feed.messages = relayed([...(feed.messages ?? []), ...messages]).bankMessages;
+}
+
 type Outcome = AccountSet["outcome"] | "unreachable" | "postponed";
 
 async function fetchWindow(handle: LinkHandle, days: DayRange, ration?: number): Promise<Outcome> {
@@ -52,13 +56,15 @@ async function fetchWindow(handle: LinkHandle, days: DayRange, ration?: number):
   try {
     set = await fetchAccountSet(feed.accessUrl, days);
   } catch (error) {
-    if (error instanceof Refusal) return "unreachable";
-    throw error;
+    if (!(error instanceof Refusal)) throw error;
+    await handle.update((link) => keepMessages(feedOf(link), error.details.bankMessages));
+    return "unreachable";
   }
   return handle.update((link, state) => {
     // It was relinked meanwhile, and this answer speaks of the old access.
     if (feedOf(link).tokenHash !== feed.tokenHash) return "postponed";
     if (!set) return "needs_reauth";
+    keepMessages(feedOf(link), set.messages);
     const accounts = accountsOf(state, link.id);
     if (set.outcome === "whole" && days.end === utcDay(handle.now())) {
       for (const account of accounts) account.missing = true;
@@ -108,6 +114,7 @@ export async function refreshFeed(handle: LinkHandle): Promise<void> {
     if (!feed.covered) throw linkIncomplete();
     if (feed.nextCheckAt > startedAt) return null;
     feed.nextCheckAt = startedAt + 2 * MINUTE;
+    feed.messages = undefined;
     return feed.covered;
   });
   if (!covered) return;
