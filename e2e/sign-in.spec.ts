@@ -26,7 +26,7 @@ test("onboarding names what is missing at its field, and keeps what was typed", 
   await expect(page.getByRole("alert")).toHaveText("Fill this in.");
   await field(page, "Registration start date").fill("2027-02-01");
   await expect(page.getByRole("alert")).toHaveText("The date can't be later than today.");
-  await button(page, "Before last year").click();
+  await button(page, "I registered before last year").click();
   await expect(field(page, "Registration start date")).toHaveValue("2025-01-01");
   await button(page, "Continue").click();
 

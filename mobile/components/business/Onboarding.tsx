@@ -26,6 +26,7 @@ export function Onboarding() {
   const form = useProfileForm(BLANK_ANSWERS);
   const [position, setPosition] = useState(0);
   const step = STEPS[position];
+  const { errors } = form.formState;
 
   useEffect(() => {
     if (Platform.OS !== "android" || position === 0) return;
@@ -48,11 +49,19 @@ export function Onboarding() {
 
   return (
     <Screen
+      key={position}
       kind="alone"
       title={t(`auth.onboarding.titles.${step?.name ?? "ready"}`)}
       onBack={position > 0 ? () => setPosition(position - 1) : undefined}
       actions={position === 0 && <HeaderAction label={t("settings.signOut")} onPress={signOut} />}
-      footer={step && <Button label={t("common.continue")} onPress={advance} />}
+      footer={
+        step && (
+          <>
+            {step.checks.some((name) => errors[name]) && <AppText tone="danger">{t("common.checkFields")}</AppText>}
+            <Button label={t("common.continue")} onPress={advance} />
+          </>
+        )
+      }
     >
       {step ? (
         <>

@@ -11,10 +11,12 @@ import { useToday } from "@/lib/hooks/use-today";
 import { problemText } from "@/lib/i18n";
 import { useFormat } from "@/lib/i18n/format";
 
-type Props = { form: UseFormReturn<ProfileAnswers, unknown, Profile> };
+export type ProfileForm = UseFormReturn<ProfileAnswers, unknown, Profile>;
+
+type Props = { form: ProfileForm };
 
 /** When `values` change, as they do after an edit on another device, the fields that were not touched follow them. */
-export function useProfileForm(values: ProfileAnswers): Props["form"] {
+export function useProfileForm(values: ProfileAnswers): ProfileForm {
   return useForm({
     defaultValues: values,
     values,
