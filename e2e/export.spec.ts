@@ -55,7 +55,7 @@ test.describe("in French", () => {
     await goTo(page, "Rapports");
     await field(page, "Année d’imposition").selectOption("2026");
     expect((await download(page, "Exporter")).rows[0]).toContain("date,description,category,formLine");
-    const { rows } = await download(page, "Pour comptable");
+    const { rows } = await download(page, "Comptable");
     expect(rows).toEqual(expect.arrayContaining(["Total des déductions,253.00", "Votre revenu net,-253.00,9946"]));
     expect(rows).toContainEqual(
       expect.stringMatching(/^2026-10-05,Café Noël,Repas.*,40\.00,Sortie,Cash and other,.*,'@client$/),

@@ -42,6 +42,7 @@ test("a renter moves in September and carries an amount forward", async ({ page,
 
   await button(page, "Add another home").click();
   await button(page, "I moved").click();
+  await expect(headline(page)).toBeInViewport();
   await field(page, "Name").fill("King Street");
   await choice(page, "Square feet").click();
   await field(page, "Total area").fill("1,000");

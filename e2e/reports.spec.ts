@@ -167,3 +167,18 @@ test("each figure and warning opens the transactions behind it", async ({ page, 
     await button(page, "Back").click();
   }
 });
+
+test("an empty new year leads to the last one, whose sales tax counts its blank tax fields", async ({
+  page,
+  openBooks,
+}) => {
+  await openBooks({ transactions: [fees(50000)] });
+  await goTo(page, "Reports");
+  await button(page, "See 2026").click();
+  await expect(headline(page)).toContainText("Net income · 2026$500.00");
+  await expect(button(page, "1 transaction has no tax entered Fix")).toBeVisible();
+
+  await choice(page, "Q4").click();
+  await choice(page, "Custom").click();
+  await expect(field(page, "Start date")).toHaveValue("2026-10-01");
+});

@@ -164,3 +164,23 @@ test.describe("in French", () => {
     }
   });
 });
+
+test("an unfinished period says so beside Mark Filed, and one that moves after payment says by how much", async ({
+  page,
+  openBooks,
+  server,
+}) => {
+  const { token } = await openBooks({ transactions: [sale(), aTransaction({ id: "toner" })] });
+  await goTo(page, "Taxes");
+  await button(page, "Mark Paid, Oct – Dec 2026").click();
+  await button(page, /^Check Oct – Dec 2026 before you file/).click();
+  await expect(text(page, "1 transaction has no tax entered")).toBeVisible();
+
+  await server.upload(token, [{ type: "transaction", record: paper() }]);
+  await expect(text(page, "has changed since you marked it Paid: $13.00 less GST/HST owed.")).toBeVisible();
+  await button(page, "Mark Filed, Oct – Dec 2026").click();
+  await expect(text(page, /Copy these lines|since you marked/)).toBeHidden();
+
+  await server.upload(token, [{ type: "transaction", record: sale() }]);
+  await expect(button(page, /^I have filed the new figures and paid the difference/)).toBeVisible();
+});

@@ -268,3 +268,16 @@ test("with two cars at once, an expense takes the lower share until one is chose
   await button(page, /^1 expense could belong to more than one vehicle/).click();
   await expect(button(page, /^Petro-Canada/)).toBeVisible();
 });
+
+test("a lease's notice leads to the list price, which lowers the claim", async ({ page, openBooks }) => {
+  await openBooks({
+    transactions: [aTransaction({ categoryId: "vehicle-lease", amountCents: 1_200_000 })],
+    useRecords: [aUseRecord({ businessQty: 20000, acquiredYear: 2026 })],
+  });
+  await page.goto("/home-vehicle?kind=vehicle&year=2026");
+  await button(page, /^Enter the list price/).click();
+  await expect(field(page, "List price, if leased")).toBeFocused();
+  await page.keyboard.type("80,000");
+  // $12,000 × $39,000 × 1.13 ÷ (85% × $80,000)
+  await expect(headline(page)).toContainText("$7,777.06 deductible");
+});

@@ -40,6 +40,11 @@ describe("typed amounts", () => {
     expect(readQuantity("12,500 m²", ",")).toEqual({ ok: true, value: 12.5 });
   });
 
+  test.each(["40 hours", "40hrs", "40 heures", "40 sq. m", "40 square feet", "40 pi ca", "40 kilomètres"])(
+    "a quantity may be followed by its unit in words: %s",
+    (typed) => expect(readQuantity(typed)).toEqual({ ok: true, value: 40 }),
+  );
+
   test("any amount reads back from the way either language prints it", () => {
     const formats = ["en-CA", "fr-CA"].map((tag) => new Intl.NumberFormat(tag, { style: "currency", currency: "CAD" }));
     fc.assert(

@@ -1,7 +1,7 @@
 import { edit, remove } from "@tracker/core/books/change";
 import { previewBooks } from "@tracker/core/books/preview";
 import { checkRecord } from "@tracker/core/records/record-types";
-import { nextDeadline, owedCents } from "@tracker/core/sales-tax/deadlines";
+import { needsChecking, nextDeadline, owedCents, owesMoreThanPaid } from "@tracker/core/sales-tax/deadlines";
 import { dueDatesOf, isPastDue } from "@tracker/core/sales-tax/due-dates";
 import { filedPeriodEffects } from "@tracker/core/sales-tax/filed-effects";
 import { setFiled, setPaid } from "@tracker/core/sales-tax/marks";
@@ -218,5 +218,35 @@ describe("the effect of a change on filed returns", () => {
     ["an expense in an unfiled period", [edit("transaction", aTransaction({ date: TODAY, gstHstCents: 1300 }))], []],
   ])("%s", (_, changes, expected) => {
     expect(offBy(changes)).toEqual(expected);
+  });
+});
+
+describe("what a period still needs", () => {
+  const adding = (books, transaction) => previewBooks(books, [edit("transaction", transaction)]);
+
+  test.each([
+    ["nothing", paper, false],
+    ["a blank tax", aTransaction(), true],
+    ["a category", { ...paper, categoryId: null }, true],
+    ["sorting", { ...paper, classification: "unsorted" }, true],
+    ["a vehicle's share", { ...paper, categoryId: "vehicle-fuel" }, true],
+  ])("with a line that waits for %s, it is to be checked until it is filed", (_need, line, expected) => {
+    const books = booksWith({ transactions: [sale, line] });
+    expect(needsChecking(lastQuarter(books))).toBe(expected);
+    expect(needsChecking(lastQuarter(marked(books, setFiled)))).toBe(false);
+  });
+
+  test("a change between paying and filing says how far the payment is off", () => {
+    const paid = marked(booksWith({ transactions: [paper] }), setPaid);
+    expect(lastQuarter(paid).sincePayment).toBeNull();
+    expect(lastQuarter(adding(paid, sale)).sincePayment).toMatchObject({ netCents: 13000 });
+    expect(lastQuarter(adding(paid, { ...sale, gstHstCents: 0 })).sincePayment).toBeNull();
+    expect(lastQuarter(marked(adding(paid, sale), setFiled)).sincePayment).toBeNull();
+  });
+
+  test("a paid return that is corrected upwards leaves more to pay, and one corrected downwards does not", () => {
+    const done = marked(marked(booksWith({ transactions: [sale] }), setFiled), setPaid);
+    expect(owesMoreThanPaid(lastQuarter(adding(done, { ...sale, id: "another" })))).toBe(true);
+    expect(owesMoreThanPaid(lastQuarter(adding(done, paper)))).toBe(false);
   });
 });

@@ -132,3 +132,7 @@ export function unsortedCountIn(books: Books, range: DayRange): number {
 export function uncategorizedCountOf(tallies: readonly Readonly<Tally>[]): number {
   return sumOf(tallies, ({ category, lineCount }) => (category ? 0 : lineCount));
 }
+
+export function lacksTaxCountOf(tallies: readonly Readonly<Tally>[]): number {
+  return sumOf(tallies, ({ lacksTaxCount }) => lacksTaxCount);
+}

@@ -6,6 +6,8 @@ export type Reading = { ok: true; value: number } | { ok: false; problem: string
 
 const LONGEST_NUMBER = 40;
 const CURRENCY = /^(?:cad? ?|c)?\$ ?|^cad ?| ?\$(?: ?cad?)?$| ?cad$/i;
+const UNIT =
+  / ?(?:%|kms?|kilom[eè]t(?:re|er)s?|m2|ft2|pi2|pi\.? ?ca\.?|sq\.? ?(?:ft|m)\.?|square (?:feet|met(?:re|er)s)|(?:pieds|m[eè]tres) carr[eé]s|h|hrs?|hours?|heures?)$/i;
 const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
 const GROUPED = /^([1-9]\d{0,2}([ ,.'’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 const LONE_COMMA_GROUP = /^[1-9]\d{0,2},\d{3}$/;
@@ -37,7 +39,7 @@ export function readCents(text: string, decimalMark: DecimalMark = "."): Reading
 
 /** Reads a distance, an area, hours or a percentage, with or without its unit. */
 export function readQuantity(text: string, decimalMark: DecimalMark = "."): Reading {
-  const digits = readUnsigned(text, / ?(?:%|kms?|m2|ft2|pi2|sq\.? ?ft\.?|h)$/i, decimalMark);
+  const digits = readUnsigned(text, UNIT, decimalMark);
   if (typeof digits === "string") return { ok: false, problem: digits };
   return { ok: true, value: new BigNumber(`0${digits.whole}.${digits.decimals}0`).toNumber() };
 }

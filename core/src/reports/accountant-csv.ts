@@ -1,6 +1,6 @@
 import type { Books } from "../books/books";
 import type { Day, DayRange } from "../calendar/day";
-import { sumOf, totalOf } from "../deductions/amounts";
+import { totalOf } from "../deductions/amounts";
 import { talliesIn } from "../deductions/tally";
 import { percentOf } from "../money/fraction";
 import { type FilingPeriod, filingPeriods } from "../sales-tax/periods";
@@ -134,10 +134,9 @@ function leftOutRows(books: Books, report: Report, { phrase, categoryName }: Acc
       ],
     ];
   });
-  const lacksTax = sumOf(tallies, ({ lacksTaxCount }) => lacksTaxCount);
   const rows = [
     ...warned,
-    ...(lacksTax ? [[phrase("taxNotEntered"), lacksTax]] : []),
+    ...(report.lacksTaxCount ? [[phrase("taxNotEntered"), report.lacksTaxCount]] : []),
     ...report.notCounted.map(({ category, lineCount, amounts }) => [
       categoryName(category.id),
       lineCount,

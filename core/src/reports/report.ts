@@ -3,7 +3,7 @@ import type { DayRange } from "../calendar/day";
 import { type CategoryGroup, formLineOf } from "../categories/catalogue";
 import { type Amounts, totalOf } from "../deductions/amounts";
 import { type CategoryTotal, totalsByCategory } from "../deductions/category-totals";
-import { talliesIn } from "../deductions/tally";
+import { lacksTaxCountOf, talliesIn } from "../deductions/tally";
 import { type YearEnd, yearEndOf } from "../deductions/year-end";
 import type { Structure } from "../records/business";
 import { usesQst } from "../sales-tax/registration";
@@ -31,6 +31,8 @@ export interface Report {
   /** In the order of their numbers. */
   readonly formLines: readonly FormLineTotal[];
   readonly salesTax: ReturnFigures;
+  /** Registered lines in usually taxed categories whose tax was never entered, and so counts as 0. */
+  readonly lacksTaxCount: number;
   /** Null unless the range is exactly one tax year. */
   readonly yearEnd: YearEnd | null;
   /** The deductions; for a whole tax year, after the vehicle and home limits. */
@@ -51,7 +53,8 @@ function byFormLine(totals: readonly CategoryTotal[], structure: Structure): For
 
 export function buildReport(books: Books, range: DayRange): Report {
   const { business } = books;
-  const categories = totalsByCategory(talliesIn(books, range));
+  const tallies = talliesIn(books, range);
+  const categories = totalsByCategory(tallies);
   const inGroups = (...groups: CategoryGroup[]) => categories.filter(({ category }) => groups.includes(category.group));
   const totals = totalOf(categories);
   const taxYear = wholeTaxYear(range, business.fiscalYearStart);
@@ -66,9 +69,13 @@ export function buildReport(books: Books, range: DayRange): Report {
     notCounted: inGroups("not-counted"),
     formLines: byFormLine(categories, business.structure),
     salesTax: returnFigures(totals, usesQst(business) && business.salesTaxRegistered),
+    lacksTaxCount: lacksTaxCountOf(tallies),
     yearEnd,
     claimedCents: totals.incomeCents - netCents,
     netCents,
     warnings: reportWarnings(books, range),
   };
 }
+
+export const isEmptyReport = ({ income, expenses, capital, yearEnd }: Report): boolean =>
+  !income.length && !expenses.length && !capital.length && !yearEnd?.home.carriedInCents;

@@ -13,7 +13,7 @@ export interface Deadline {
 }
 
 /** What is to be paid for a period. GST/HST and QST are separate debts, so a refund of one does not reduce the other. */
-export function owedCents({ figures }: FilingPeriod): number {
+export function owedCents({ figures }: Pick<FilingPeriod, "figures">): number {
   return Math.max(figures.netCents, 0) + Math.max(figures.qst?.netCents ?? 0, 0);
 }
 
@@ -30,6 +30,17 @@ export function openDeadlines(period: FilingPeriod, today: Day): Deadline[] {
     ...(!period.paidAt && owedCents(period) > 0 ? [deadline("payment", period.paymentDueDate)] : []),
     ...(period.filedAt ? [] : [deadline("return", period.dueDate)]),
   ];
+}
+
+/** Something in the books is unfinished, so the period's figures may still move. */
+export function needsChecking(period: FilingPeriod): boolean {
+  const { lacksTaxCount, uncategorizedCount, unsortedCount, missingRecords } = period;
+  return !period.filedAt && lacksTaxCount + uncategorizedCount + unsortedCount + missingRecords.length > 0;
+}
+
+/** It was marked Paid, and filing the figures that the books give now would leave more to pay. */
+export function owesMoreThanPaid({ paidAt, figures, current }: FilingPeriod): boolean {
+  return Boolean(paidAt) && owedCents({ figures: current }) > owedCents({ figures });
 }
 
 /** Nothing in the books falls in it, as for the periods from before someone began to use the app. */

@@ -1,9 +1,9 @@
 import type { Books } from "../books/books";
 import { cachedBy } from "../books/cached";
 import type { Day, DayRange } from "../calendar/day";
-import { sumOf, totalOf } from "../deductions/amounts";
+import { totalOf } from "../deductions/amounts";
 import { type MissingRecord, missingRecordsAmong } from "../deductions/missing-records";
-import { talliesIn, uncategorizedCountOf, unsortedCountIn } from "../deductions/tally";
+import { lacksTaxCountOf, talliesIn, uncategorizedCountOf, unsortedCountIn } from "../deductions/tally";
 import type { Business } from "../records/business";
 import { derivedId } from "../records/derived-id";
 import { filedAtOf, paidAtOf, type TaxPeriod } from "../records/tax-period";
@@ -26,6 +26,8 @@ export interface FilingPeriod extends PeriodSpan {
   readonly current: ReturnFigures;
   /** `current` less what was filed. Null unless the period is filed and the books have moved since. */
   readonly difference: ReturnFigures | null;
+  /** `current` less what it stood at when it was marked Paid. Null once it is filed, and while nothing has moved. */
+  readonly sincePayment: ReturnFigures | null;
   /** GST/HST paid on business expenses, and the part of it that gives no credit. */
   readonly taxPaidCents: number;
   readonly notClaimableCents: number;
@@ -54,9 +56,14 @@ export function currentReturn(books: Books, period: DayRange): ReturnFigures {
   return returnFigures(totalOf(talliesIn(books, countedDays(books.business, period))), usesQst(books.business));
 }
 
-function asFiled(stored: TaxPeriod, current: ReturnFigures): ReturnFigures {
+function asMarked(stored: TaxPeriod, current: ReturnFigures): ReturnFigures {
   const salesCents = stored.salesCents ?? current.salesCents;
   return returnFigures({ ...stored, salesCents }, typeof stored.qstCollectedCents === "number");
+}
+
+function changeInNetTax(now: ReturnFigures, before: ReturnFigures): ReturnFigures | null {
+  const difference = returnDifference(now, before);
+  return difference?.netCents || difference?.qst?.netCents ? difference : null;
 }
 
 const idOf = cachedBy((span: PeriodSpan) => span.stored?.id ?? derivedId("period", span.start));
@@ -72,7 +79,8 @@ function figurePeriod(books: Books, span: PeriodSpan, today: Day): FilingPeriod 
     paidAt: stored && paidAtOf(stored),
     hasEnded: span.end < today,
   };
-  const figures = stored && marks.filedAt ? asFiled(stored, current) : current;
+  const marked = stored ? asMarked(stored, current) : current;
+  const figures = marks.filedAt ? marked : current;
   return {
     ...span,
     ...marks,
@@ -82,10 +90,11 @@ function figurePeriod(books: Books, span: PeriodSpan, today: Day): FilingPeriod 
     figures,
     current,
     difference: returnDifference(current, figures),
+    sincePayment: marks.filedAt ? null : changeInNetTax(current, marked),
     taxPaidCents: totals.taxPaidCents,
     notClaimableCents: totals.taxPaidCents - totals.itcCents,
     uncategorizedCount: uncategorizedCountOf(tallies),
-    lacksTaxCount: sumOf(tallies, ({ lacksTaxCount }) => lacksTaxCount),
+    lacksTaxCount: lacksTaxCountOf(tallies),
     unsortedCount: unsortedCountIn(books, days),
     missingRecords: missingRecordsAmong(tallies.filter(({ amounts }) => amounts.taxPaidCents !== 0)),
   };

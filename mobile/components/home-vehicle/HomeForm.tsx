@@ -6,14 +6,7 @@ import { ChoiceRow } from "@/components/ui/ChoiceRow";
 import { SideBySide } from "@/components/ui/SideBySide";
 import type { RecordEditor } from "@/lib/home-vehicle/use-record-editor";
 import { useFormat } from "@/lib/i18n/format";
-import {
-  MoreDetails,
-  NAME_AND_DATES,
-  NameAndDates,
-  RecordCheck,
-  type RecordFormProps,
-  RecordText,
-} from "./record-fields";
+import { MoreDetails, RecordCheck, type RecordFormProps, RecordText } from "./record-fields";
 
 const AREA_UNITS = ["m2", "ft2"] as const;
 
@@ -34,7 +27,6 @@ export function HomeForm({ editor, isAnother, notices }: RecordFormProps) {
   );
   return (
     <>
-      {isAnother && <NameAndDates editor={editor} />}
       <SideBySide>
         <RecordText editor={editor} name="totalQty" label={t("homeVehicle.home.total")} unit={unit} />
         <RecordText editor={editor} name="businessQty" label={t("homeVehicle.home.business")} unit={unit} />
@@ -47,11 +39,7 @@ export function HomeForm({ editor, isAnother, notices }: RecordFormProps) {
         onChange={(areaUnit) => editor.type({ areaUnit })}
       />
       {notices}
-      <MoreDetails
-        editor={editor}
-        rows={[qualifies]}
-        fields={["hoursPerWeek", "carriedInCents", ...(isAnother ? [] : NAME_AND_DATES)]}
-      >
+      <MoreDetails editor={editor} rows={[qualifies]} fields={["hoursPerWeek", "carriedInCents"]} isAnother={isAnother}>
         <Card>
           <RecordCheck
             editor={editor}
@@ -61,7 +49,6 @@ export function HomeForm({ editor, isAnother, notices }: RecordFormProps) {
           />
         </Card>
         {answers.isShared && <RecordText editor={editor} name="hoursPerWeek" label={t("homeVehicle.home.hours")} />}
-        {!isAnother && <NameAndDates editor={editor} />}
         {asksCarriedIn(books, place.id, place.taxYear) && <CarriedIn editor={editor} />}
       </MoreDetails>
     </>

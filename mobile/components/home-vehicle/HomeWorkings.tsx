@@ -3,10 +3,11 @@ import { sumOf } from "@tracker/core/deductions/amounts";
 import { homeWorksheet } from "@tracker/core/deductions/year-end";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { Footnote } from "@/components/ui/Footnote";
 import { Workings } from "@/components/ui/Workings";
 import { recordName, shareText } from "@/lib/home-vehicle/wording";
 import { useFormat } from "@/lib/i18n/format";
-import { CostsFootnote, Footnote, useCostRow, useLineOf, YearSection } from "./worksheet-parts";
+import { CostsFootnote, useCostRow, useLineOf, YearSection } from "./worksheet-parts";
 
 /** T2125 Part 7, for all of the year's homes together. */
 export const HomeWorkings = memo(function HomeWorkings({ books, taxYear }: { books: Books; taxYear: number }) {

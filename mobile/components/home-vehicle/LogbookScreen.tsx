@@ -1,7 +1,7 @@
 import { type Logbook, logbookCsv, logbookOf } from "@tracker/core/business-use/logbook";
 import type { VehiclePlace } from "@tracker/core/business-use/trip-form";
 import { Redirect } from "expo-router";
-import { useCallback, useDeferredValue } from "react";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { RowList } from "@/components/transactions/RowList";
 import { Button } from "@/components/ui/Button";
@@ -9,6 +9,7 @@ import { HeaderAction } from "@/components/ui/HeaderAction";
 import { NothingHere, Waiting } from "@/components/ui/NothingHere";
 import { Screen } from "@/components/ui/Screen";
 import { showToast } from "@/components/ui/toasts";
+import { useAfterFirstFrame } from "@/components/ui/use-after-first-frame";
 import { shareCsv } from "@/lib/device/share-file";
 import { backToVehicle, openTrip, useVehicleInAddress } from "@/lib/home-vehicle/addresses";
 import { recordName } from "@/lib/home-vehicle/wording";
@@ -49,7 +50,7 @@ function VehicleLogbook({ vehicle }: { vehicle: VehiclePlace }) {
   }
 
   // On opening, the total shows first, and the trips a frame later.
-  const rows = useDeferredValue(true, false) ? logbook.rows : NO_ROWS;
+  const rows = useAfterFirstFrame() ? logbook.rows : NO_ROWS;
   const firstRows = useCallback((count: number) => rows.slice(0, count), [rows]);
   const renderRow = useCallback(
     ({ item }: { item: Row }) =>

@@ -7,14 +7,7 @@ import { TextField } from "@/components/ui/TextField";
 import type { RecordEditor } from "@/lib/home-vehicle/use-record-editor";
 import { tripsText } from "@/lib/home-vehicle/wording";
 import { useFormat } from "@/lib/i18n/format";
-import {
-  MoreDetails,
-  NAME_AND_DATES,
-  NameAndDates,
-  RecordCheck,
-  type RecordFormProps,
-  RecordText,
-} from "./record-fields";
+import { MoreDetails, RecordCheck, type RecordFormProps, RecordText } from "./record-fields";
 
 export function VehicleForm({ editor, isAnother, notices, onLogbook }: RecordFormProps & { onLogbook: () => void }) {
   const { t } = useTranslation();
@@ -35,19 +28,13 @@ export function VehicleForm({ editor, isAnother, notices, onLogbook }: RecordFor
   ];
   return (
     <>
-      {isAnother && <NameAndDates editor={editor} />}
       <Kilometres editor={editor} loggedKm={km} />
       {notices}
-      <MoreDetails
-        editor={editor}
-        rows={rows}
-        fields={["acquiredYear", "listPriceCents", ...(isAnother ? [] : NAME_AND_DATES)]}
-      >
+      <MoreDetails editor={editor} rows={rows} fields={["acquiredYear", "listPriceCents"]} isAnother={isAnother}>
         <Card>
           <RecordCheck editor={editor} name="usesOdometer" label={t("homeVehicle.vehicle.usesOdometer")} />
           {!hasTrips && source}
         </Card>
-        {!isAnother && <NameAndDates editor={editor} />}
         <Card>
           <RecordCheck
             editor={editor}

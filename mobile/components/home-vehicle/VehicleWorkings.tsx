@@ -4,20 +4,22 @@ import type { CategoryTotal } from "@tracker/core/deductions/category-totals";
 import { vehicleWorksheet } from "@tracker/core/deductions/vehicle-worksheet";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { Footnote } from "@/components/ui/Footnote";
 import { Workings } from "@/components/ui/Workings";
+import type { RecordField } from "@/lib/home-vehicle/use-record-editor";
 import { recordName, shareText } from "@/lib/home-vehicle/wording";
 import { useFormat } from "@/lib/i18n/format";
 import { LimitWorkings } from "./LimitWorkings";
-import { CostsFootnote, Footnote, useCostRow, useLineOf, YearSection } from "./worksheet-parts";
+import { CostsFootnote, useCostRow, useLineOf, YearSection } from "./worksheet-parts";
 
-/** T2125 Chart A for one vehicle, then the form's line where more than that vehicle goes into it. */
-export const VehicleWorkings = memo(function VehicleWorkings({
-  books,
-  place: { id, taxYear },
-}: {
+interface Props {
   books: Books;
   place: RecordPlace;
-}) {
+  onAskFor: (field: RecordField) => void;
+}
+
+/** T2125 Chart A for one vehicle, then the form's line where more than that vehicle goes into it. */
+export const VehicleWorkings = memo(function VehicleWorkings({ books, place: { id, taxYear }, onAskFor }: Props) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const costRow = useCostRow(books, taxYear);
@@ -63,7 +65,7 @@ export const VehicleWorkings = memo(function VehicleWorkings({
         </YearSection>
       )}
       {chart?.limits.map((limit) => (
-        <LimitWorkings key={limit.kind} books={books} chart={chart} limit={limit} />
+        <LimitWorkings key={limit.kind} books={books} chart={chart} limit={limit} onAskFor={onAskFor} />
       ))}
       {hasOthers && (
         <YearSection books={books} taxYear={taxYear} caption={`${t("homeVehicle.vehicle.all")} · ${line}`}>

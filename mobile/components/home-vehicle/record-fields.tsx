@@ -1,7 +1,8 @@
 import type { RecordAnswers } from "@tracker/core/business-use/record-answers";
 import { taxYearRange } from "@tracker/core/calendar/fiscal-year";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { CheckRow } from "@/components/ui/CheckRow";
@@ -29,8 +30,16 @@ export function RecordText({
   name,
   ...props
 }: { editor: RecordEditor; name: FieldHolding<string> } & TextFieldProps) {
+  const input = useRef<TextInput>(null);
+  const { askedFor, askFor } = editor;
+  useEffect(() => {
+    if (askedFor !== name) return;
+    input.current?.focus();
+    askFor(null);
+  }, [askedFor, askFor, name]);
   return (
     <TextField
+      ref={input}
       inputMode="decimal"
       {...props}
       value={editor.answers[name]}
@@ -96,19 +105,23 @@ export function NameAndDates({ editor }: { editor: RecordEditor }) {
   );
 }
 
+const NAME_AND_DATES = ["name", "startDate", "endDate"] as const;
+
 interface DetailsProps {
   editor: RecordEditor;
-  /** The fields inside. A problem at one of them opens the details. */
+  isAnother: boolean;
+  /** The fields inside, besides the name and dates. A problem at one of them opens the details. */
   fields: readonly RecordField[];
   /** The card's other rows. */
   rows: ReactNode[];
   children: ReactNode;
 }
 
-export function MoreDetails({ editor, fields, rows, children }: DetailsProps) {
+export function MoreDetails({ editor, isAnother, fields, rows, children }: DetailsProps) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
-  if (!isOpen && fields.some((field) => editor.problemAt(field))) setOpen(true);
+  const inside = isAnother ? fields : [...fields, ...NAME_AND_DATES];
+  if (!isOpen && inside.some((field) => editor.problemAt(field) || field === editor.askedFor)) setOpen(true);
   const title = t(isOpen ? "homeVehicle.fewerDetails" : "homeVehicle.moreDetails");
   return (
     <>
@@ -123,8 +136,7 @@ export function MoreDetails({ editor, fields, rows, children }: DetailsProps) {
         />
       </Card>
       {isOpen && children}
+      {isOpen && !isAnother && <NameAndDates editor={editor} />}
     </>
   );
 }
-
-export const NAME_AND_DATES: readonly RecordField[] = ["name", "startDate", "endDate"];

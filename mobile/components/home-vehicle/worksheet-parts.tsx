@@ -6,8 +6,8 @@ import type { UseKind } from "@tracker/core/records/use-record";
 import { usesQst } from "@tracker/core/sales-tax/registration";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
+import { Footnote } from "@/components/ui/Footnote";
 import { Section } from "@/components/ui/Section";
 import type { Working } from "@/components/ui/Workings";
 import { useCategories, useCategoryNames, useFormLine } from "@/lib/categories/use-category-names";
@@ -44,14 +44,6 @@ export function YearSection({ books, taxYear, caption, children }: SectionProps)
     <Section caption={caption} aside={isProvisional && <Badge label={t("homeVehicle.provisional")} />}>
       {children}
     </Section>
-  );
-}
-
-export function Footnote({ text }: { text: string }) {
-  return (
-    <AppText variant="small" tone="secondary">
-      {text}
-    </AppText>
   );
 }
 

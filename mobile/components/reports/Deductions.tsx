@@ -4,7 +4,7 @@ import { type DeductionBar, deductionBars } from "@tracker/core/reports/deductio
 import type { Report } from "@tracker/core/reports/report";
 import { formFor } from "@tracker/core/reports/tax-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 import { inCategories, opening } from "@/components/taxes/opening";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
@@ -25,8 +25,8 @@ function Bar({ bar, largestCents, range }: { bar: DeductionBar; largestCents: nu
   const name = useCategoryNames()(category.id);
   const value = format.money(amounts.deductibleCents);
   const line = formLineOf(category, structure);
-  const isWhole = amounts.amountCents === amounts.deductibleCents;
-  const spent = isWhole ? "" : t("reports.spent", { amount: format.money(amounts.amountCents) });
+  const countsInFull = amounts.amountCents === amounts.deductibleCents;
+  const spent = countsInFull ? "" : t("reports.spent", { amount: format.money(amounts.amountCents) });
   return (
     <Tappable
       label={`${name} ${line}: ${value} ${spent}`.trim()}
@@ -43,7 +43,7 @@ function Bar({ bar, largestCents, range }: { bar: DeductionBar; largestCents: nu
         </AppText>
       </View>
       <ShareBar part={amounts.deductibleCents} whole={largestCents} />
-      {!isWhole && (
+      {!countsInFull && (
         <AppText variant="small" tone="secondary">
           {spent}
         </AppText>
@@ -52,12 +52,16 @@ function Bar({ bar, largestCents, range }: { bar: DeductionBar; largestCents: nu
   );
 }
 
-/** Expenses by category, with what each leaves to deduct after business use. */
-export function Deductions({ report: { expenses, totals, range } }: { report: Report }) {
+/** The most that a tall phone has room for under the headline. */
+const BARS_IN_VIEW = 5;
+
+/** Expenses by category, with what each leaves to deduct after business use. Until `isWhole`, only the top is drawn. */
+export function Deductions({ report: { expenses, totals, range }, isWhole }: { report: Report; isWhole: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
   const form = formFor(useBooks().business.structure);
   const bars = deductionBars(expenses);
+  const drawn = isWhole ? bars : bars.slice(0, BARS_IN_VIEW);
   const largestCents = bars[0]?.amounts.deductibleCents ?? 0;
   const total = { label: t("reports.totalDeductions"), value: format.money(totals.deductibleCents), total: true };
   if (!bars.length) return null;
@@ -65,13 +69,15 @@ export function Deductions({ report: { expenses, totals, range } }: { report: Re
     <Section caption={`${t("reports.deductions")} · ${t(`reports.forms.${form}`)}`}>
       <View>
         <Card>
-          {bars.map((bar) => (
-            <Bar key={bar.category.id} bar={bar} largestCents={largestCents} range={range} />
+          {drawn.map((bar, position) => (
+            <Bar key={position} bar={bar} largestCents={largestCents} range={range} />
           ))}
         </Card>
-        <View style={styles.joined}>
-          <Workings rows={[{ ...total, onPress: opening(range, inCategories(expenses)) }]} />
-        </View>
+        {drawn.length === bars.length && (
+          <View style={styles.joined}>
+            <Workings rows={[{ ...total, onPress: opening(range, inCategories(expenses)) }]} />
+          </View>
+        )}
       </View>
     </Section>
   );
@@ -79,7 +85,8 @@ export function Deductions({ report: { expenses, totals, range } }: { report: Re
 
 const styles = StyleSheet.create({
   bar: { gap: 6, paddingHorizontal: 14, paddingVertical: SPACE.md },
-  words: { flexDirection: "row", gap: SPACE.md },
-  name: { flex: 1 },
+  // With large text, the figure drops under the name.
+  words: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", columnGap: SPACE.md },
+  name: { flexGrow: 1, flexBasis: 120 * PixelRatio.getFontScale() },
   joined: { marginTop: -1 },
 });

@@ -4,8 +4,8 @@ import { linesCsv } from "@tracker/core/reports/lines-csv";
 import { formFor } from "@tracker/core/reports/tax-form";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { Footnote } from "@/components/ui/Footnote";
 import { SideBySide } from "@/components/ui/SideBySide";
 import { showToast } from "@/components/ui/toasts";
 import { useCategoryNames } from "@/lib/categories/use-category-names";
@@ -56,11 +56,7 @@ export function ExportButtons({ range }: { range: DayRange | undefined }) {
   });
   return (
     <>
-      {!isOnline && (
-        <AppText variant="small" tone="secondary">
-          {t("reports.export.offline")}
-        </AppText>
-      )}
+      {!isOnline && <Footnote text={t("reports.export.offline")} />}
       <SideBySide>
         <Button icon="share-outline" {...propsFor("lines")} />
         <Button kind="plain" {...propsFor("accountant")} />

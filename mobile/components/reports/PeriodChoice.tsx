@@ -1,44 +1,42 @@
 import type { DayRange } from "@tracker/core/calendar/day";
-import { type FiscalStart, quarterRange, taxYearRange } from "@tracker/core/calendar/fiscal-year";
-import { reportRangeSchema } from "@tracker/core/reports/report-range";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { ChoiceRow } from "@/components/ui/ChoiceRow";
 import { DateField } from "@/components/ui/DateField";
 import { SideBySide } from "@/components/ui/SideBySide";
 import { problemText } from "@/lib/i18n";
+import type { ReportPeriod, Span } from "./use-report-period";
 
-const SPANS = [1, 2, 3, 4, "year", "custom"] as const;
+// Two groups, so that a narrow screen or large text breaks the row between them.
+const GROUPS = [
+  { name: "quarter", spans: [1, 2, 3, 4] },
+  { name: "period", spans: ["year", "custom"] },
+] as const;
+
 const EDGES = ["start", "end"] as const;
 
-type Span = (typeof SPANS)[number];
-
-/** The chosen period. Its `range` is null while custom dates are not valid. */
-export function useReportPeriod(year: number, fiscalStart: FiscalStart) {
-  const [span, setSpan] = useState<Span>("year");
-  const [customDates, setCustomDates] = useState<DayRange>();
-  const preset = typeof span === "number" ? quarterRange(year, fiscalStart, span) : taxYearRange(year, fiscalStart);
-  const dates = span === "custom" ? (customDates ?? preset) : preset;
-  const issues = span === "custom" ? (reportRangeSchema.safeParse(dates).error?.issues ?? []) : [];
-  return { span, setSpan, dates, setCustomDates, issues, range: issues.length ? null : dates };
-}
-
-export function PeriodChoice({ period }: { period: ReturnType<typeof useReportPeriod> }) {
+export function PeriodChoice({ period }: { period: ReportPeriod }) {
   const { t } = useTranslation();
-  const { span, setSpan, dates, setCustomDates, issues } = period;
+  const { span, choose, dates, setCustomDates, issues } = period;
   const errorAt = (edge: keyof DayRange) => {
     const issue = issues.find(({ path }) => path[0] === edge);
     return issue && problemText(issue.message);
   };
   return (
     <>
-      <ChoiceRow
-        label={t("reports.period")}
-        hideLabel
-        choices={SPANS.map((value) => ({ value, label: t(`reports.spans.${value}`) }))}
-        value={span}
-        onChange={setSpan}
-      />
+      <View style={styles.groups}>
+        {GROUPS.map(({ name, spans }) => (
+          <View key={name} style={{ flexGrow: spans.length, flexShrink: 1 }}>
+            <ChoiceRow<Span>
+              label={t(`reports.${name}`)}
+              hideLabel
+              choices={spans.map((value) => ({ value, label: t(`reports.spans.${value}`) }))}
+              value={span}
+              onChange={choose}
+            />
+          </View>
+        ))}
+      </View>
       {span === "custom" && (
         <SideBySide>
           {EDGES.map((edge) => (
@@ -55,3 +53,5 @@ export function PeriodChoice({ period }: { period: ReturnType<typeof useReportPe
     </>
   );
 }
+
+const styles = StyleSheet.create({ groups: { flexDirection: "row", flexWrap: "wrap", gap: 6 } });

@@ -5,16 +5,14 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { UnclaimedDeductions } from "@/components/categories/UnclaimedDeductions";
 import { inCategories, opening } from "@/components/taxes/opening";
-import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
-import { NothingHere } from "@/components/ui/NothingHere";
 import { Section } from "@/components/ui/Section";
+import { useAfterFirstFrame } from "@/components/ui/use-after-first-frame";
 import { Workings } from "@/components/ui/Workings";
 import { useCategoryNames } from "@/lib/categories/use-category-names";
 import { useIsWide } from "@/lib/hooks/use-is-wide";
 import { useFormat } from "@/lib/i18n/format";
-import { openNewTransaction } from "@/lib/navigation/destinations";
 import { useBooks } from "@/lib/store/books";
 import { CapitalItems } from "./CapitalItems";
 import { Deductions } from "./Deductions";
@@ -41,16 +39,12 @@ function Income({ report: { income, totals, range } }: { report: Report }) {
   );
 }
 
-const isEmpty = ({ income, expenses, capital, yearEnd }: Report) =>
-  !income.length && !expenses.length && !capital.length && !yearEnd?.home.carriedInCents;
-
 /** What stands under the headline: the way to the form, the income and, beside a second column, the sales tax. */
 export function ReportLead({ report }: { report: Report }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const form = t(`reports.forms.${formFor(useBooks().business.structure)}`);
   const { yearEnd } = report;
-  if (isEmpty(report)) return null;
   return (
     <>
       {yearEnd && (
@@ -70,23 +64,20 @@ export function ReportLead({ report }: { report: Report }) {
 }
 
 export function ReportDetails({ report }: { report: Report }) {
-  const { t } = useTranslation();
   const isWide = useIsWide();
+  const isWhole = useAfterFirstFrame(report.range) || isWide;
   const { yearEnd } = report;
-  if (isEmpty(report)) {
-    return (
-      <NothingHere icon="stats-chart-outline" title={t("reports.empty")} text={t("reports.emptyWhy")}>
-        <Button kind="plain" icon="add" label={t("reports.addTransaction")} onPress={openNewTransaction} />
-      </NothingHere>
-    );
-  }
   return (
     <>
-      <Deductions report={report} />
-      {yearEnd && <YearEndLimits report={report} yearEnd={yearEnd} />}
-      <CapitalItems report={report} />
-      {!isWide && <ReportSalesTax report={report} />}
-      {yearEnd && <UnclaimedDeductions taxYear={yearEnd.taxYear} />}
+      <Deductions report={report} isWhole={isWhole} />
+      {isWhole && (
+        <>
+          {yearEnd && <YearEndLimits report={report} yearEnd={yearEnd} />}
+          <CapitalItems report={report} />
+          {!isWide && <ReportSalesTax report={report} />}
+          {yearEnd && <UnclaimedDeductions taxYear={yearEnd.taxYear} />}
+        </>
+      )}
     </>
   );
 }

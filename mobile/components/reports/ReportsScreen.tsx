@@ -1,7 +1,7 @@
 import { taxYearOf } from "@tracker/core/calendar/fiscal-year";
-import { buildReport } from "@tracker/core/reports/report";
+import { buildReport, isEmptyReport } from "@tracker/core/reports/report";
 import { reportYears } from "@tracker/core/reports/report-range";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { WhenLoaded } from "@/components/taxes/WhenLoaded";
 import { Screen } from "@/components/ui/Screen";
@@ -11,10 +11,12 @@ import { useIsWide } from "@/lib/hooks/use-is-wide";
 import { useToday } from "@/lib/hooks/use-today";
 import { useFormat } from "@/lib/i18n/format";
 import { useBooks, useBooksStatus } from "@/lib/store/books";
+import { EmptyReport } from "./EmptyReport";
 import { ExportButtons } from "./ExportButtons";
-import { PeriodChoice, useReportPeriod } from "./PeriodChoice";
+import { PeriodChoice } from "./PeriodChoice";
 import { ReportDetails, ReportLead } from "./ReportDetails";
 import { ReportOverview } from "./ReportOverview";
+import { useReportPeriod } from "./use-report-period";
 
 export function ReportsScreen() {
   const { t } = useTranslation();
@@ -28,7 +30,13 @@ export function ReportsScreen() {
   const period = useReportPeriod(year, fiscalYearStart);
   const { range } = period;
   const isComplete = useBooksStatus(({ complete }) => complete);
-  const report = isComplete && range ? buildReport(books, range) : null;
+  const report = useMemo(() => (isComplete && range ? buildReport(books, range) : null), [isComplete, books, range]);
+  const isEmpty = report !== null && isEmptyReport(report);
+
+  function showYear(chosen: number): void {
+    setYear(chosen);
+    period.choose("year");
+  }
 
   const years = reportYears(books, today).map((value) => ({ value, label: format.taxYear(value, fiscalYearStart) }));
   const exportButtons = <ExportButtons range={report?.range} />;
@@ -37,9 +45,11 @@ export function ReportsScreen() {
       <PeriodChoice period={period} />
       {report && <ReportOverview report={report} />}
       {isWide && exportButtons}
-      {report && <ReportLead report={report} />}
+      {report && !isEmpty && <ReportLead report={report} />}
     </>
   );
+  const right =
+    report && (isEmpty ? <EmptyReport report={report} onYear={showYear} /> : <ReportDetails report={report} />);
   return (
     <Screen
       title={t("common.places.reports")}
@@ -53,7 +63,7 @@ export function ReportsScreen() {
       footer={!isWide && exportButtons}
     >
       <WhenLoaded>
-        <TwoColumns left={left} right={report && <ReportDetails report={report} />} />
+        <TwoColumns left={left} right={right} />
       </WhenLoaded>
     </Screen>
   );

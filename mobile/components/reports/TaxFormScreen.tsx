@@ -7,7 +7,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { inCategories, opening } from "@/components/taxes/opening";
 import { WhenLoaded } from "@/components/taxes/WhenLoaded";
-import { AppText } from "@/components/ui/AppText";
+import { Footnote } from "@/components/ui/Footnote";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
@@ -44,9 +44,7 @@ function FormLines({ year }: { year: number }) {
           <Workings rows={rows.map(working)} />
         </Section>
       ))}
-      <AppText variant="small" tone="secondary">
-        {t(`reports.formView.note.${form}`)}
-      </AppText>
+      <Footnote text={t(`reports.formView.note.${form}`)} />
     </>
   );
 }

@@ -10,6 +10,7 @@ import { currentBooks } from "@/lib/store/books";
 const ACTIONS = {
   markFiled: { change: setFiled, isMarked: true },
   refile: { change: setFiled, isMarked: true },
+  refileAndPay: { change: setFiled, isMarked: true },
   unmarkFiled: { change: setFiled, isMarked: false },
   markPaid: { change: setPaid, isMarked: true },
   unmarkPaid: { change: setPaid, isMarked: false },

@@ -1,4 +1,4 @@
-import { openDeadlines, type PeriodStanding, periodStanding } from "@tracker/core/sales-tax/deadlines";
+import { needsChecking, openDeadlines, type PeriodStanding, periodStanding } from "@tracker/core/sales-tax/deadlines";
 import type { FilingPeriod } from "@tracker/core/sales-tax/periods";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,6 +8,7 @@ import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
+import { Notice } from "@/components/ui/Notice";
 import { Section } from "@/components/ui/Section";
 import { useToday } from "@/lib/hooks/use-today";
 import { useFormat } from "@/lib/i18n/format";
@@ -36,7 +37,7 @@ function PastPeriod({ period }: { period: FilingPeriod }) {
   const { netCents, qst } = period.figures;
   const title = format.period(period);
   const net = netTax(t, format, netCents);
-  const qstNet = qst && netTax(t, format, qst.netCents, "qst");
+  const qstNet = qst && qst.netCents !== 0 && netTax(t, format, qst.netCents, "qst");
   const amount = netCents < 0 ? t("taxes.refundOf", { amount: net.value }) : net.value;
   const status = t(`taxes.status.${standing}`);
   const details = [
@@ -45,8 +46,10 @@ function PastPeriod({ period }: { period: FilingPeriod }) {
     next && period.paidAt && t("taxes.status.paid"),
     qstNet && `${qstNet.label} ${qstNet.value}`,
     period.difference && t("taxes.changedSinceFiling"),
+    period.sincePayment && t("taxes.changedSincePayment"),
   ];
   const detail = details.filter(Boolean).join(" · ");
+  const isToDo = next && standing !== "blank";
   return (
     <>
       <ListRow
@@ -63,8 +66,14 @@ function PastPeriod({ period }: { period: FilingPeriod }) {
           </View>
         }
       />
-      {next && standing !== "blank" && (
+      {isToDo && (
         <View style={styles.buttons}>
+          {needsChecking(period) && (
+            <Notice
+              text={t("taxes.checkFirst", { period: title })}
+              action={{ label: t("common.open"), onPress: () => openPeriod(period) }}
+            />
+          )}
           <MarkButtons period={period} />
         </View>
       )}
@@ -93,5 +102,5 @@ export function PastPeriods({ periods }: { periods: readonly FilingPeriod[] }) {
 
 const styles = StyleSheet.create({
   trailing: { alignItems: "flex-end", gap: 2, maxWidth: "45%" },
-  buttons: { paddingHorizontal: 14, paddingBottom: SPACE.md },
+  buttons: { gap: SPACE.sm, paddingHorizontal: 14, paddingBottom: SPACE.md },
 });

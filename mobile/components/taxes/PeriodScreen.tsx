@@ -1,9 +1,10 @@
 import { holdsDay } from "@tracker/core/calendar/day";
+import { owesMoreThanPaid } from "@tracker/core/sales-tax/deadlines";
 import { type FilingPeriod, filingPeriods } from "@tracker/core/sales-tax/periods";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText } from "@/components/ui/AppText";
+import { Footnote } from "@/components/ui/Footnote";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { useToday } from "@/lib/hooks/use-today";
@@ -19,7 +20,7 @@ import { WhenLoaded } from "./WhenLoaded";
 
 function PeriodDetail({ period }: { period: FilingPeriod }) {
   const { t } = useTranslation();
-  const { figures, countedDays, difference } = period;
+  const { figures, countedDays, difference, sincePayment } = period;
   return (
     <>
       <View>
@@ -27,18 +28,18 @@ function PeriodDetail({ period }: { period: FilingPeriod }) {
         <GstHstWorkings figures={figures} days={countedDays} paid={difference ? undefined : period} />
       </View>
       {difference && <Notice text={differenceWords({ period, difference }, "now")} />}
+      {sincePayment && <Notice text={differenceWords({ period, difference: sincePayment }, "sincePayment")} />}
       <PeriodNotices period={period} />
       <ReturnLines period={period} />
       <QstWorkings qst={figures.qst} days={countedDays} />
       {difference && (
         <>
           <ChangesSinceFiling period={period} difference={difference} />
-          <MarkButton period={period} action="refile" />
+          <Footnote text={t("taxes.return.howToCorrect")} />
+          <MarkButton period={period} action={owesMoreThanPaid(period) ? "refileAndPay" : "refile"} />
         </>
       )}
-      <AppText variant="small" tone="secondary">
-        {t(period.hasEnded ? "taxes.return.howToFile" : "taxes.return.stillOpen")}
-      </AppText>
+      {!period.filedAt && <Footnote text={t(period.hasEnded ? "taxes.return.howToFile" : "taxes.return.stillOpen")} />}
     </>
   );
 }

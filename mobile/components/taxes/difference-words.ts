@@ -5,8 +5,11 @@ import { i18n } from "@/lib/i18n";
 import { currentFormat } from "@/lib/i18n/format";
 import { currentBooks, useBooksStatus } from "@/lib/store/books";
 
-/** By how much a filed return is off now, or would be. */
-export function differenceWords({ period, difference }: FiledPeriodEffect, tense: "now" | "would"): string {
+/** By how much a filed return is off now or would be, or how far a period has moved since it was paid. */
+export function differenceWords(
+  { period, difference }: FiledPeriodEffect,
+  tense: "now" | "would" | "sincePayment",
+): string {
   const format = currentFormat();
   const { netCents, qst, salesCents } = difference;
   const say = (what: "tax" | "qst" | "sales", cents: number) =>

@@ -20,6 +20,7 @@ export function useRecordEditor(books: Books, drafts: Drafts, { id, kind, taxYea
   const today = useToday();
   const { decimalMark } = useFormat();
   const [refusedId, setRefusedId] = useState<string | null>(null);
+  const [askedFor, askFor] = useState<RecordField | null>(null);
   const place = useMemo(() => ({ id, kind, taxYear }), [id, kind, taxYear]);
   const typed = drafts.all.find((draft) => draft.place.id === id)?.typed;
   const isDirty = drafts.unsaved.some((draft) => draft.place.id === id);
@@ -55,6 +56,9 @@ export function useRecordEditor(books: Books, drafts: Drafts, { id, kind, taxYea
     settledChanges: (isDirty && settled.data?.record.id === id && settled.data.changes) || NO_CHANGES,
     isRefused: wasRefused && !reading.success,
     problemAt,
+    /** A field that a notice leads to. It is shown and takes the focus. */
+    askedFor,
+    askFor,
     type: (more: Partial<RecordAnswers>) => drafts.type(place, more),
     /** The changes that save the form. Without them, every problem shows from now on. */
     submit(more?: Partial<RecordAnswers>): readonly Change[] | undefined {
