@@ -30,7 +30,9 @@ export async function openCacheCipher(): Promise<Cipher<string>> {
       // `fromParts` decodes base64 natively on both platforms, where Android's `fromCombined` takes only bytes.
       const [nonce, rest] = [combined.slice(0, NONCE_CHARACTERS), combined.slice(NONCE_CHARACTERS)];
       const sealed = AESSealedData.fromParts(nonce, rest, TAG_BYTES);
-      return new TextDecoder().decode(await aesDecryptAsync(sealed, key, { additionalData: utf8(label) }));
+      const opened = await aesDecryptAsync(sealed, key, { additionalData: utf8(label) });
+      // Before Android 10 the bytes come with a tag's length of zeros after them.
+      return new TextDecoder().decode(opened.subarray(0, sealed.combinedSize - sealed.ivSize - TAG_BYTES));
     },
   };
 }

@@ -1,7 +1,9 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
+import { storage } from "./storage";
 
 const CHANNEL = "reminders";
+const ASKED = "asked-for-notifications";
 
 export type NotificationPermission = "granted" | "undetermined" | "denied" | "unavailable";
 
@@ -25,7 +27,9 @@ Notifications.setNotificationHandler({
 });
 
 export async function notificationPermission(): Promise<NotificationPermission> {
-  return (await Notifications.getPermissionsAsync()).status;
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  // From Android 13, never having been asked reads just as having said no once.
+  return status === "denied" && canAskAgain && !(await storage.get(ASKED)) ? "undetermined" : status;
 }
 
 /** Android shows its prompt, and delivers anything, only once a channel exists. */
@@ -38,7 +42,9 @@ export async function prepareNotifications(channelName: string): Promise<void> {
 }
 
 export async function askForNotifications(): Promise<NotificationPermission> {
-  return (await Notifications.requestPermissionsAsync()).status;
+  const { status } = await Notifications.requestPermissionsAsync();
+  await storage.set(ASKED, "yes");
+  return status;
 }
 
 /** Leaves exactly these pending. */

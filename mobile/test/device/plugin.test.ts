@@ -1,3 +1,5 @@
+import { execFileSync } from "node:child_process";
+import { join } from "node:path";
 import withPrivateCache from "../../plugins/with-private-cache";
 
 async function modified(mod: string, modResults: unknown) {
@@ -21,4 +23,14 @@ test("Android's backups and transfers leave out the cache", async () => {
     .readFileSync(`${file}${rules}.xml`, "utf8")
     .matchAll(/<include domain="(\w+)"/g);
   expect([...included].map(([, domain]) => domain)).toEqual(["sharedpref", "sharedpref"]);
+});
+
+test("with every plugin applied, the apps ask for no push, Face ID or access to files", () => {
+  const command = [require.resolve("expo/bin/cli"), "config", "--type", "introspect", "--json"];
+  const options = { cwd: join(__dirname, "../.."), env: { ...process.env, EXPO_OFFLINE: "1" } };
+  const { ios, android } = JSON.parse(execFileSync(process.execPath, command, options).toString())._internal.modResults;
+  expect(ios.entitlements).toEqual({});
+  expect(Object.keys(ios.infoPlist).filter((key) => key.endsWith("UsageDescription"))).toEqual([]);
+  const asked = android.manifest.manifest["uses-permission"].filter(({ $ }) => $["tools:node"] !== "remove");
+  expect(asked.map(({ $ }) => $["android:name"].split(".").at(-1)).sort()).toEqual(["INTERNET", "VIBRATE"]);
 });

@@ -3,6 +3,7 @@ import { edit } from "@tracker/core/books/change";
 import { localDay } from "@tracker/core/calendar/day";
 import { setFiled, setPaid } from "@tracker/core/sales-tax/marks";
 import { filingPeriods } from "@tracker/core/sales-tax/periods";
+import { scheduleReminders } from "@/lib/reminders/schedule-reminders";
 import { commit, currentBooks } from "@/lib/store/books";
 import { signOut } from "@/lib/store/session";
 import { aBusiness, aTransaction, TODAY } from "../../../core/test/support/records";
@@ -72,5 +73,6 @@ test("permission is asked only once it matters, and Settings says when it is den
 
   await act(() => commit([edit("transaction", sale())]));
   await screen.findByText(/Notifications are turned off for this app/);
+  await act(() => scheduleReminders());
   expect([notificationCentre.asked, notificationCentre.pending.size]).toEqual([1, 0]);
 });

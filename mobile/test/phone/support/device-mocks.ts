@@ -66,6 +66,8 @@ jest.mock("expo-crypto", () => {
   const keyOf = (bytes) => ({ secret: bytes, encoded: async (encoding) => bytes.toString(encoding) });
   const sealedOf = (iv, body, tag) => ({
     parts: { iv, body, tag },
+    ivSize: iv.length,
+    combinedSize: iv.length + body.length + tag.length,
     combined: async (encoding) => mockBuffer.concat([iv, body, tag]).toString(encoding),
   });
   return {
@@ -89,7 +91,9 @@ jest.mock("expo-crypto", () => {
     async aesDecryptAsync({ parts }, key, { additionalData }) {
       const decipher = mockCrypto.createDecipheriv("aes-256-gcm", key.secret, parts.iv);
       decipher.setAAD(bytesOf(additionalData)).setAuthTag(parts.tag);
-      return new Uint8Array(mockBuffer.concat([decipher.update(parts.body), decipher.final()]));
+      // Android 9 and older overstate the size of the output, and expo-crypto returns the whole buffer.
+      const spare = mockBuffer.alloc(require("react-native").Platform.OS === "android" ? parts.tag.length : 0);
+      return new Uint8Array(mockBuffer.concat([decipher.update(parts.body), decipher.final(), spare]));
     },
   };
 });

@@ -19,7 +19,12 @@ jest.mock("expo-notifications", () => ({
   SchedulableTriggerInputTypes: { DATE: "date" },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(async () => null),
-  getPermissionsAsync: async () => ({ status: mockCentre.status }),
+  async getPermissionsAsync() {
+    const { status, asked } = mockCentre;
+    if (require("react-native").Platform.OS === "ios") return { status, canAskAgain: status !== "denied" };
+    // As from Android 13: notifications are off until they are allowed, and the user may be asked twice.
+    return { status: status === "granted" ? status : "denied", canAskAgain: asked < 2 };
+  },
   async requestPermissionsAsync() {
     mockCentre.asked += 1;
     mockCentre.status = mockCentre.answer;
