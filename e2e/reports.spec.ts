@@ -121,7 +121,7 @@ test("a corporation gets Schedule 125, with meals whole and half added back", as
     "Meals and entertainment 8523: $80.00",
     "Net non-farming income 9369: $4,900.00",
     "Non-deductible meals and entertainment 121: $40.00",
-    "Net income for tax purposes 300: $4,940.00",
+    "Net income for tax purposes, on the T2 itself 300: $4,940.00",
   ]);
 });
 
