@@ -1,5 +1,6 @@
 // Home costs cannot create a loss, and what is left waits for a later year: Income Tax Act 18(12), T2125 Part 7.
 import type { Books } from "../books/books";
+import { cachedBy } from "../books/cached";
 import type { Day } from "../calendar/day";
 import { taxYearOf, taxYearRange } from "../calendar/fiscal-year";
 import type { Business } from "../records/business";
@@ -100,7 +101,7 @@ function partSeven(books: Books, taxYear: number, tallies: readonly Tally[], bef
   };
 }
 
-export function yearEndOf(books: Books, taxYear: number): YearEnd {
+function figureYearEnd(books: Books, taxYear: number): YearEnd {
   const tallies = talliesIn(books, taxYearRange(taxYear, books.business.fiscalYearStart));
   const vehicle = vehicleWorksheet(books, taxYear);
   const others = totalOf(tallies.filter(({ category }) => category && category.group !== "home"));
@@ -108,6 +109,15 @@ export function yearEndOf(books: Books, taxYear: number): YearEnd {
   const homeTallies = tallies.filter(({ category }) => category?.group === "home");
   const home = partSeven(books, taxYear, homeTallies, beforeHomeCents);
   return { taxYear, vehicle, home, beforeHomeCents, netIncomeCents: beforeHomeCents - home.claimCents };
+}
+
+const yearEndsOf = cachedBy((_books: Books) => new Map<number, YearEnd>());
+
+export function yearEndOf(books: Books, taxYear: number): YearEnd {
+  const known = yearEndsOf(books);
+  const yearEnd = known.get(taxYear) ?? figureYearEnd(books, taxYear);
+  known.set(taxYear, yearEnd);
+  return yearEnd;
 }
 
 export function homeWorksheet(books: Books, taxYear: number): HomeWorksheet {

@@ -10,14 +10,13 @@ import {
   type VehiclePlace,
 } from "@tracker/core/business-use/trip-form";
 import type { Trip } from "@tracker/core/records/trip";
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { filedEffectTexts } from "@/components/taxes/difference-words";
 import { FiledPeriodNotice } from "@/components/taxes/FiledPeriodNotice";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { FormText } from "@/components/ui/form-fields";
 import { save } from "@/components/ui/save";
 import { Screen } from "@/components/ui/Screen";
 import { useLeaveGuard } from "@/components/ui/use-leave-guard";
@@ -27,7 +26,7 @@ import { tripsText } from "@/lib/home-vehicle/wording";
 import { useToday } from "@/lib/hooks/use-today";
 import { useFormat } from "@/lib/i18n/format";
 import { newId, useBooks } from "@/lib/store/books";
-import { TripDays, TripDistance } from "./trip-fields";
+import { TripFields } from "./trip-fields";
 
 interface Props {
   vehicle: VehiclePlace;
@@ -39,7 +38,8 @@ interface Props {
 export function TripEditor({ vehicle, saved, model }: Props) {
   const { t } = useTranslation();
   const { decimalMark } = useFormat();
-  const books = useBooks();
+  // Saving changes the books, and leaving should not wait for the form to be drawn again.
+  const books = useDeferredValue(useBooks());
   const today = useToday();
   const setting = useMemo(
     () => ({ books, vehicle, saved, today, decimalMark }),
@@ -84,15 +84,7 @@ export function TripEditor({ vehicle, saved, model }: Props) {
         </>
       }
     >
-      <TripDays control={control} setting={setting} />
-      <FormText control={control} name="destination" label={t("homeVehicle.trip.destination")} autoCapitalize="words" />
-      <FormText
-        control={control}
-        name="purpose"
-        label={t("homeVehicle.trip.purpose")}
-        placeholder={t("homeVehicle.trip.purposePlaceholder")}
-      />
-      <TripDistance control={control} setting={setting} />
+      <TripFields control={control} setting={setting} />
       {!isDone && <FiledPeriodNotice changes={pending} />}
       {saved && (
         <Button

@@ -5,6 +5,7 @@ import {
   type TripSetting,
   type TypedTrips,
 } from "@tracker/core/business-use/trip-form";
+import { memo } from "react";
 import { type Control, useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/ui/Card";
@@ -20,7 +21,24 @@ interface Props {
   setting: TripSetting;
 }
 
-export function TripDays({ control, setting }: Props) {
+export const TripFields = memo(function TripFields({ control, setting }: Props) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TripDays control={control} setting={setting} />
+      <FormText control={control} name="destination" label={t("homeVehicle.trip.destination")} autoCapitalize="words" />
+      <FormText
+        control={control}
+        name="purpose"
+        label={t("homeVehicle.trip.purpose")}
+        placeholder={t("homeVehicle.trip.purposePlaceholder")}
+      />
+      <TripDistance control={control} setting={setting} />
+    </>
+  );
+});
+
+function TripDays({ control, setting }: Props) {
   const { t } = useTranslation();
   const onSeveralDays = useWatch({ control, name: "onSeveralDays" });
   const { field, fieldState } = useController({ control, name: "days" });
@@ -60,7 +78,7 @@ export function TripDays({ control, setting }: Props) {
   );
 }
 
-export function TripDistance({ control, setting }: Props) {
+function TripDistance({ control, setting }: Props) {
   const { t } = useTranslation();
   const { quantity } = useFormat();
   const [date, onSeveralDays, usesOdometer] = useWatch({ control, name: ["date", "onSeveralDays", "usesOdometer"] });

@@ -12,6 +12,7 @@ import { useSettled } from "./use-settled";
 import type { YearRecord } from "./year-records";
 
 const NO_CHANGES: readonly Change[] = [];
+const UNREAD = { data: undefined, error: undefined };
 
 export type RecordField = keyof RecordAnswers;
 
@@ -30,13 +31,14 @@ export function useRecordEditor(books: Books, drafts: Drafts, { id, kind, taxYea
     () => ({ ...(saved ? recordAnswers(saved, decimalMark) : BLANK_RECORD), ...typed }),
     [saved, typed, decimalMark],
   );
-  const reading = useMemo(() => form.safeParse(answers), [form, answers]);
+  const wasRefused = refusedId === id;
+  const isTouched = typed !== undefined || wasRefused;
+  const reading = useMemo(() => (isTouched ? form.safeParse(answers) : UNREAD), [isTouched, form, answers]);
   const changes = (isDirty && reading.data?.changes) || NO_CHANGES;
   const preview = useMemo(() => (changes.length ? previewBooks(books, changes) : books), [books, changes]);
 
   // Until Save is tried, a message waits for a pause, since a number that is half typed is often wrong.
   const settled = useSettled(reading);
-  const wasRefused = refusedId === id;
   function problemAt(field: RecordField): string | undefined {
     const [now, before] = [reading, settled].map(({ error }) => error?.issues.find(({ path }) => path[0] === field));
     const isDue = wasRefused || (answers[field] !== "" && before?.message === now?.message);
@@ -54,7 +56,7 @@ export function useRecordEditor(books: Books, drafts: Drafts, { id, kind, taxYea
     record: isDirty ? reading.data?.record : saved,
     replaced: reading.data?.replaced,
     settledChanges: (isDirty && settled.data?.record.id === id && settled.data.changes) || NO_CHANGES,
-    isRefused: wasRefused && !reading.success,
+    isRefused: wasRefused && !reading.data,
     problemAt,
     /** A field that a notice leads to. It is shown and takes the focus. */
     askedFor,
