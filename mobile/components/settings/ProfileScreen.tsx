@@ -1,4 +1,4 @@
-import { edit } from "@tracker/core/books/change";
+import { changeProfile } from "@tracker/core/business/profile-change";
 import { answersFor } from "@tracker/core/business/profile-form";
 import { useTranslation } from "react-i18next";
 import {
@@ -7,6 +7,7 @@ import {
   RegistrationFields,
   useProfileForm,
 } from "@/components/business/profile-fields";
+import { ProfileEffects } from "@/components/business/ProfileEffects";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
@@ -14,7 +15,7 @@ import { save } from "@/components/ui/save";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { useLeaveGuard } from "@/components/ui/use-leave-guard";
-import { useBooks } from "@/lib/store/books";
+import { currentBooks, useBooks } from "@/lib/store/books";
 
 export function ProfileScreen() {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ export function ProfileScreen() {
   const { isDirty, isSubmitted, isValid } = form.formState;
   const leave = useLeaveGuard(isDirty);
   const submit = form.handleSubmit(async (profile) => {
-    if (await save([edit("business", { ...business, ...profile })], t("settings.profile.saved"))) leave();
+    if (await save(changeProfile(currentBooks(), profile), t("settings.profile.saved"))) leave();
   });
   return (
     <Screen
@@ -40,6 +41,7 @@ export function ProfileScreen() {
       <RegistrationFields form={form} mayEnd={business.salesTaxRegistered} />
       <Section caption={t("auth.onboarding.titles.fiscalYear")} />
       <FiscalYearFields form={form} />
+      <ProfileEffects form={form} />
       <Notice kind="info" text={t("settings.profile.keepsFiled")} />
     </Screen>
   );
