@@ -4,6 +4,7 @@ import { takeFetched } from "@tracker/core/banks/linked-rows";
 import { edit, remove } from "@tracker/core/books/change";
 import { aLedger } from "./support/ledger";
 import { anAccount, aTransaction, TODAY } from "./support/records";
+import { aPart } from "./transactions/support";
 
 const NOW = `${TODAY}T16:00:00.000Z`;
 const bankAccount = (externalId) => ({
@@ -126,6 +127,15 @@ test("business only sorts what waits in that account, and leaves what was sorted
     "business",
     "personal",
     "unsorted",
+  ]);
+});
+
+test("business only sorts the waiting part of a split, and leaves its personal part", () => {
+  const parts = [aPart({ classification: "unsorted", categoryId: null }), aPart({ classification: "personal" })];
+  const ledger = aLedger({ transactions: [aTransaction({ classification: "unsorted", parts })] });
+  ledger.commit(setBusinessOnly(ledger.books(), ledger.live("account")[0], true));
+  expect(ledger.live("transaction")).toMatchObject([
+    { classification: "business", parts: [{ classification: "business" }, { classification: "personal" }] },
   ]);
 });
 

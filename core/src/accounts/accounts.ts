@@ -7,6 +7,7 @@ import { BUSINESS_ID } from "../records/business";
 import { firstUnusedId } from "../records/derived-id";
 import type { Draft } from "../records/record-types";
 import type { Transaction } from "../records/transaction";
+import { awaitsSorting, editPortions, isUnsorted } from "../transactions/sorting";
 
 /** Those that the user has not removed, by name. */
 export const openAccounts = cachedBy((accounts: readonly Account[]): readonly Account[] =>
@@ -50,13 +51,10 @@ export function unusedAccountId({ accounts }: Books, ...standsFor: string[]): st
 
 /** Turning it on also sorts what is waiting. A transaction that was sorted as personal stays so. */
 export function setBusinessOnly(books: Books, account: Account, businessOnly: boolean): Change[] {
-  const waiting = businessOnly
-    ? transactionsOf(books, account.id).filter((row) => row.classification === "unsorted")
-    : [];
-  return [
-    edit("account", { ...account, businessOnly }),
-    ...waiting.map((row) => edit("transaction", { ...row, classification: "business" })),
-  ];
+  const waiting = businessOnly ? transactionsOf(books, account.id).filter(awaitsSorting) : [];
+  const asBusiness = (row: Transaction) =>
+    editPortions(row, isUnsorted, (open) => ({ ...open, classification: "business" }));
+  return [edit("account", { ...account, businessOnly }), ...waiting.map((row) => edit("transaction", asBusiness(row)))];
 }
 
 /** A typed transaction needs an account to go in. */

@@ -5,8 +5,7 @@ import type { OwnCategory } from "../records/own-category";
 export type CategoryGroup = "income" | "expenses" | "vehicle" | "home" | "capital" | "not-counted";
 
 /** How a line in the category turns into a deduction and a credit. */
-export type CountingRule =
-  "plain" | "half" | "home" | "vehicle" | "equipment" | "vehicle-purchase" | "capital-sale" | "none";
+type CountingRule = "plain" | "half" | "home" | "vehicle" | "equipment" | "vehicle-purchase" | "capital-sale" | "none";
 
 // id, kind, group, T2125 line, GIFI code, rule, usually taxed
 const TABLE = [

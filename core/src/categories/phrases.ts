@@ -1,7 +1,7 @@
 import { foldText } from "../text/fold";
 
 /** Text as one run of letters and digits, since banks add and drop spaces at will, with the places where words end. */
-export interface Run {
+interface Run {
   readonly letters: string;
   readonly wordEnds: readonly number[];
 }

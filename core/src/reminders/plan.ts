@@ -1,5 +1,6 @@
 import type { Books } from "../books/books";
 import { type Day, type DayRange, plusDays, plusMonths } from "../calendar/day";
+import { filedAtOf, paidAtOf } from "../records/tax-period";
 import { openDeadlines } from "../sales-tax/deadlines";
 import { periodSpans } from "../sales-tax/period-spans";
 import { filingPeriods } from "../sales-tax/periods";
@@ -22,7 +23,7 @@ export type PlannedReminder = { day: Day; hour: number } & (
   { type: "new_transactions" } | ({ type: "deadline"; daysLeft: number } & DueDay)
 );
 
-export interface ReminderWishes {
+interface ReminderWishes {
   deadlines: boolean;
   sorting: boolean;
 }
@@ -47,8 +48,8 @@ function dueDays(books: Books, today: Day): DueDay[] {
     ...coming.flatMap((span) =>
       dueDaysOf(
         span,
-        span.stored?.filedAt ? undefined : span.dueDate,
-        span.stored?.paidAt ? undefined : span.paymentDueDate,
+        span.stored && filedAtOf(span.stored) ? undefined : span.dueDate,
+        span.stored && paidAtOf(span.stored) ? undefined : span.paymentDueDate,
       ),
     ),
   ];

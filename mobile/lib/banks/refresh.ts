@@ -9,7 +9,7 @@ import { commit, currentBooks, useBooksStatus, versionOf } from "../store/books"
 import { useSession } from "../store/session";
 import { syncNow, useSyncStatus } from "../store/sync-status";
 
-export interface RefreshOutcome {
+interface RefreshOutcome {
   /** How many transactions arrived. */
   added: number;
   /** A bank, or the server, could not be reached. */

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
 
-export interface PickedFile {
+interface PickedFile {
   name: string;
   /** Absent when the file is over the limit, in which case it was never read. */
   bytes: Uint8Array | undefined;

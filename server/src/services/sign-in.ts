@@ -73,11 +73,7 @@ export async function signInWithCode(
     const userId = await ensureUser(within, email);
     if (passwordHash) {
       await db.updateTable("users").set({ passwordHash }).where("id", "=", userId).execute();
-      await db
-        .deleteFrom("sessions")
-        .where("userId", "=", userId)
-
-        .execute();
+      await db.deleteFrom("sessions").where("userId", "=", userId).execute();
     }
     return admit(within, await openUser(within, userId));
   });

@@ -19,7 +19,7 @@ interface PlannedAccount {
   readonly isNew: boolean;
 }
 
-export interface ImportPlan {
+interface ImportPlan {
   readonly statement: Statement;
   readonly accounts: readonly PlannedAccount[];
   /** The rows that the books do not hold, in the file's order. */
