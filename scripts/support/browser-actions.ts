@@ -16,7 +16,7 @@ export const headline = (page: Page) => page.getByTestId("headline").filter({ vi
 /** A row of workings, by its label and figure: `working(page, "Net owed: $30.00")`. */
 export const working = field;
 
-const place = (page: Page, name: string | RegExp) =>
+export const place = (page: Page, name: string | RegExp) =>
   page.getByRole("tab", exactly(name)).or(page.getByRole("link", exactly(name)));
 
 /** Opens a tab on a phone, or a sidebar entry on a wide screen. */
