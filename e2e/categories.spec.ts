@@ -1,5 +1,17 @@
-import { aBusiness, aTransaction, button, expect, expectAccessible, field, goTo, swipe, test, text } from "./support";
-import { chooseCategory, openAddForm } from "./support/entry";
+import {
+  aBusiness,
+  aTransaction,
+  button,
+  expect,
+  expectAccessible,
+  field,
+  goTo,
+  storedRecords,
+  swipe,
+  test,
+  text,
+} from "./support";
+import { chooseCategory, fillIn, openAddForm, saveEntry } from "./support/entry";
 import { aBankRow, expectSaved, rowOf, sheetOf } from "./support/lists";
 
 const FORM_LINES = {
@@ -76,6 +88,38 @@ test("$500 in Office asks whether it is equipment", async ({ page, openBooks }) 
     .click();
   await button(page, "Yes, it is equipment").click();
   await expectSaved(page, token, "row").toMatchObject({ categoryId: "equipment" });
+});
+
+test("Save asks about equipment when the amount came after the category, and only then", async ({
+  page,
+  openBooks,
+}) => {
+  const { token } = await openBooks();
+  const saved = async () => (await storedRecords(page, token)).map(({ categoryId }) => categoryId).sort();
+  await openAddForm(page);
+  await chooseCategory(page, "Office");
+  await fillIn(page, { "Amount, tax included": "2280", Description: "Laptop" });
+  await button(page, "Save and add another").click();
+  await button(page, "Cancel").click();
+  await expect(field(page, "Description")).toHaveValue("Laptop");
+  await button(page, "Save and add another").click();
+  await button(page, "Yes, it is equipment").click();
+  await expect.poll(saved).toEqual(["equipment"]);
+
+  await fillIn(page, { "Amount, tax included": "600", Description: "Toner" });
+  await button(page, /^Category:/).click();
+  await button(sheetOf(page), /^Supplies,/)
+    .first()
+    .click();
+  await button(page, /^No, /).click();
+  await saveEntry(page);
+  await expect.poll(saved).toEqual(["equipment", "supplies"]);
+
+  await goTo(page, "Transactions");
+  await button(page, /^Toner, /).click();
+  await fillIn(page, { Note: "For the laser printer" });
+  await saveEntry(page);
+  await expect(text(page, "Toner saved")).toBeVisible();
 });
 
 test("a category of one's own is added from the guide, and a name in use is refused", async ({ page, openBooks }) => {

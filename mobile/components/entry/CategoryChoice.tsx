@@ -1,3 +1,4 @@
+import { costlyPortions } from "@tracker/core/entry/costly";
 import { centsIn, dayOf } from "@tracker/core/entry/edits";
 import { useTranslation } from "react-i18next";
 import { portionAt, useValues } from "@/lib/entry/use-editor";
@@ -12,12 +13,18 @@ export function CategoryChoice({ editor, at }: PortionProps) {
     const { description, date, accountId } = values;
     return { categoryId, amount, direction, description, date, accountId };
   });
+  function pick(picked: string) {
+    editor.edit(at, { categoryId: picked });
+    // The picker has just asked about it.
+    const costly = costlyPortions(editor.form.getValues(), context).find((portion) => portion.at === at);
+    if (costly) editor.notEquipment.add(picked);
+  }
   return (
     <CategoryField
       label={t("entry.category")}
       value={categoryId}
       subject={{ ...subject, amountCents: centsIn(amount, context.decimalMark), date: dayOf(date, context) }}
-      onChange={(picked) => editor.edit(at, { categoryId: picked })}
+      onChange={pick}
     />
   );
 }

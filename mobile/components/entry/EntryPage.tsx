@@ -9,6 +9,7 @@ import { SPACE } from "@/lib/theme/tokens";
 import { Button } from "../ui/Button";
 import { Screen } from "../ui/Screen";
 import { EntryFields } from "./EntryFields";
+import { settleCostlyPortions } from "./equipment-check";
 import { FiledWarning } from "./FiledWarning";
 import { SplitRemainder } from "./SplitParts";
 
@@ -43,7 +44,9 @@ export function EntryPage({ editor, id, saved, title, actions, onSave, onSaveAnd
   async function saveOnce(save: () => Promise<void>) {
     if (isSaving.current || !navigation.isFocused()) return;
     isSaving.current = true;
-    await save().finally(() => (isSaving.current = false));
+    await settleCostlyPortions(editor)
+      .then((isSettled) => (isSettled ? save() : undefined))
+      .finally(() => (isSaving.current = false));
   }
 
   const footer = (

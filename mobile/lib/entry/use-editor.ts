@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { costlyPortions } from "@tracker/core/entry/costly";
 import { editAt } from "@tracker/core/entry/edits";
 import { entrySchema } from "@tracker/core/entry/schema";
 import {
@@ -23,6 +24,8 @@ export interface Editor {
   readonly form: UseFormReturn<EntryValues, unknown, Entry>;
   readonly context: EntryContext;
   readonly partKeys: readonly string[];
+  /** The categories in which the user has already kept a costly purchase, so that Save does not ask again. */
+  readonly notEquipment: Set<string>;
   update(change: (values: EntryValues, context: EntryContext) => EntryValues): void;
   edit(at: At, change: Partial<PortionValues>): void;
   /** Runs the save that ends the form, without drawing the form again for the books that the save changes. */
@@ -46,6 +49,7 @@ export function useEditor(initial: EntryValues, latest: EntryContext): Editor {
     defaultValues: initial,
     resolver: zodResolver(entrySchema(context)),
   });
+  const [notEquipment] = useState(() => new Set(costlyPortions(initial, context).map(({ category }) => category.id)));
   const { fields, replace } = useFieldArray({ control: form.control, name: "parts" });
 
   return useMemo(() => {
@@ -71,8 +75,8 @@ export function useEditor(initial: EntryValues, latest: EntryContext): Editor {
       if (!isSaved) hold(null);
       return isSaved;
     };
-    return { form, context, partKeys: fields.map(({ id }) => id), update, edit, finish };
-  }, [form, context, fields, replace]);
+    return { form, context, partKeys: fields.map(({ id }) => id), notEquipment, update, edit, finish };
+  }, [form, context, fields, replace, notEquipment]);
 }
 
 /** Renders again only when what is picked from the values differs. `pick` must depend on nothing else. */
