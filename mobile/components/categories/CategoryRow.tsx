@@ -49,7 +49,7 @@ export const CategoryRow = memo(function CategoryRow(props: Props) {
     : t(`categories.guide.${category.builtInId}.hint`);
   const detail = [isRefund && t("categories.refund"), reason ?? hint].filter(Boolean).join(" · ");
   const lineNumber = line !== "" && (
-    <AppText variant="small" tone="secondary" figure>
+    <AppText variant="small" tone="secondary" figure maxFontSizeMultiplier={1.3}>
       {line}
     </AppText>
   );

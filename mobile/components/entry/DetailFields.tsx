@@ -29,7 +29,7 @@ export function DetailFields({ editor, isNew }: { editor: Editor; isNew: boolean
         <AmountField editor={editor} at={null} autoFocus={isNew} onSubmitEditing={() => form.setFocus("description")} />
         <EntryDate editor={editor} />
       </SideBySide>
-      <SideBySide narrowest={isLong ? 2 * HALF_A_ROW : HALF_A_ROW}>
+      <SideBySide upwards={isNew} narrowest={isLong ? 2 * HALF_A_ROW : HALF_A_ROW}>
         <FormText
           control={form.control}
           name="description"

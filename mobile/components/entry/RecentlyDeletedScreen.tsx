@@ -12,7 +12,7 @@ import { openTab } from "@/lib/navigation/destinations";
 import { useBooksStatus, useRecentlyDeleted } from "@/lib/store/books";
 import { themedStyles } from "@/lib/theme/styles";
 import { SPACE } from "@/lib/theme/tokens";
-import { joined } from "@/lib/transactions/wording";
+import { amountLabel, joined } from "@/lib/transactions/wording";
 import { filedEffectTexts } from "../taxes/difference-words";
 import { RowList } from "../transactions/RowList";
 import { AppText } from "../ui/AppText";
@@ -77,7 +77,7 @@ function DeletedRow({ version, isFirst }: { version: Version<"transaction">; isF
     <View style={[styles.row, isFirst && styles.first]}>
       <ListRow
         title={description}
-        detail={joined(format.signedMoney(signedCents(data)), format.shortDay(data.date, today), daysLeft)}
+        detail={joined(amountLabel(signedCents(data)), format.shortDay(data.date, today), daysLeft)}
         trailing={trailing}
       />
     </View>

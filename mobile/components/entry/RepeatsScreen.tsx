@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { useEditor, useEntryContext } from "@/lib/entry/use-editor";
 import { useFormat } from "@/lib/i18n/format";
 import { openNewTransaction } from "@/lib/navigation/destinations";
+import { amountLabel } from "@/lib/transactions/wording";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -32,7 +33,7 @@ export function RepeatsScreen() {
 
   function row(repeat: Repeat) {
     const { id, description, firstDate, stoppedOn } = repeat;
-    const amount = format.signedMoney(signedCents(repeat));
+    const amount = amountLabel(signedCents(repeat));
     const isRunning = running.includes(repeat);
     const ending = stoppedOn
       ? t("entry.repeat.stoppedOn", { day: format.day(stoppedOn) })

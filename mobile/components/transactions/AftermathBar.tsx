@@ -10,7 +10,7 @@ import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
 import { useBooks } from "@/lib/store/books";
-import { SPACE } from "@/lib/theme/tokens";
+import { GIVES_WAY_TO_FIGURE, SPACE } from "@/lib/theme/tokens";
 import { joined, sortingLabel } from "@/lib/transactions/wording";
 import type { Aftermath, Offer, Steps } from "./use-steps";
 
@@ -72,7 +72,14 @@ function OfferToRepeat({ offer, steps }: { offer: Offer; steps: Steps }) {
 const styles = StyleSheet.create({
   offer: { marginVertical: -SPACE.sm },
   same: { marginTop: SPACE.sm },
-  line: { flexDirection: "row", alignItems: "center", gap: SPACE.xs, marginRight: -SPACE.md },
-  subject: { flex: 1 },
-  always: { maxWidth: "55%" },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: SPACE.xs,
+    marginRight: -SPACE.md,
+  },
+  subject: GIVES_WAY_TO_FIGURE,
+  always: { maxWidth: "80%" },
 });

@@ -103,6 +103,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
+    columnGap: SPACE.md,
     minHeight: 44,
     marginVertical: -SPACE.sm,
   },

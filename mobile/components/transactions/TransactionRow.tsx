@@ -1,6 +1,5 @@
 import type { Portion, Transaction } from "@tracker/core/records/transaction";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
@@ -8,7 +7,7 @@ import { TickBox } from "@/components/ui/CheckRow";
 import { Tappable, type TappableProps } from "@/components/ui/Tappable";
 import { openTransaction } from "@/lib/navigation/destinations";
 import { themedStyles } from "@/lib/theme/styles";
-import { SPACE } from "@/lib/theme/tokens";
+import { GIVES_WAY_TO_FIGURE, SPACE } from "@/lib/theme/tokens";
 import { type Labels, listedWords, type RowWords } from "@/lib/transactions/wording";
 
 export interface RowProps {
@@ -49,7 +48,9 @@ export function RowFace({ row: { id }, words, footnote, isSelected, onToggle, ..
         </View>
       )}
       <View style={styles.line}>
-        <AppText variant="rowTitle">{title}</AppText>
+        <AppText variant="rowTitle" style={styles.title}>
+          {title}
+        </AppText>
         <AppText variant="strong" tone={isMoneyIn ? "positive" : "text"} figure>
           {amount}
         </AppText>
@@ -72,8 +73,6 @@ export function RowFace({ row: { id }, words, footnote, isSelected, onToggle, ..
 type Props = RowProps & { someParts: readonly Portion[] | undefined; footnote: string | undefined };
 
 export const TransactionRow = memo(function TransactionRow({ labels, someParts, ...face }: Props) {
-  // The words follow the language.
-  useTranslation();
   return <RowFace {...face} words={listedWords(labels, face.row, someParts)} style={useRowFrame().frame} />;
 });
 
@@ -93,7 +92,8 @@ const useStyles = themedStyles((palette) => ({
   selected: { backgroundColor: palette.tint },
   besideTick: { paddingLeft: 46 },
   tick: { position: "absolute", top: 0, bottom: 0, left: 14, justifyContent: "center" },
-  line: { flexDirection: "row", justifyContent: "space-between", columnGap: SPACE.sm },
-  lower: { flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end", minHeight: 21, rowGap: 2 },
+  line: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", columnGap: SPACE.sm },
+  title: GIVES_WAY_TO_FIGURE,
+  lower: { alignItems: "center", minHeight: 21, rowGap: 2 },
   detail: { flexGrow: 1 },
 }));

@@ -1,10 +1,13 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
 import { themedStyles } from "@/lib/theme/styles";
 import { SPACE } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Tappable } from "./Tappable";
+
+/** With larger text, the words need the icon's room. */
+const HAS_ROOM_FOR_ICON = PixelRatio.getFontScale() < 1.5;
 
 interface Props {
   title: string;
@@ -23,7 +26,7 @@ export function ListRow({ title, detail, icon, trailing, spokenLabel, selected, 
   const style = [styles.row, selected && styles.selected];
   const content = (
     <>
-      {icon && (
+      {icon && (HAS_ROOM_FOR_ICON || selected) && (
         <View style={[styles.tile, selected && styles.selectedTile]}>
           <Icon name={icon} tone={selected ? "onGold" : "icon"} />
         </View>

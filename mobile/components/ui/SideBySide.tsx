@@ -7,13 +7,15 @@ interface Props {
   /** Children wrap onto a new line before they get narrower than this. Large text raises it. */
   narrowest?: number;
   gap?: number;
+  /** When they wrap, the first child ends up lowest. */
+  upwards?: boolean;
 }
 
 /** Fields, buttons or columns of equal width. */
-export function SideBySide({ children, narrowest = 130, gap = 10 }: Props) {
+export function SideBySide({ children, narrowest = 130, gap = 10, upwards }: Props) {
   const flexBasis = narrowest * useWindowDimensions().fontScale;
   return (
-    <View style={[styles.row, { columnGap: gap }]}>
+    <View style={[styles.row, upwards && styles.upwards, { columnGap: gap }]}>
       {Children.toArray(children).map((child, index) => (
         <View key={isValidElement(child) ? child.key : index} style={[styles.cell, { flexBasis }]}>
           {child}
@@ -35,5 +37,6 @@ export function TwoColumns({ left, right }: { left: ReactNode; right: ReactNode 
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACE.md },
+  upwards: { flexWrap: "wrap-reverse", alignItems: "flex-end" },
   cell: { flexGrow: 1, flexShrink: 1, minWidth: 0, gap: SPACE.md },
 });

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { themedStyles } from "@/lib/theme/styles";
-import { SPACE } from "@/lib/theme/tokens";
+import { GIVES_WAY_TO_FIGURE, SPACE } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
 import { Card } from "./Card";
 import { Tappable } from "./Tappable";
@@ -46,7 +46,15 @@ function WorkingRow({ label, value, line, total, onPress }: Working) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACE.md, paddingHorizontal: 14, paddingVertical: 10 },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: SPACE.md,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
   total: { backgroundColor: palette.tint, paddingVertical: SPACE.md },
-  label: { flex: 1 },
+  label: GIVES_WAY_TO_FIGURE,
 }));

@@ -33,7 +33,11 @@ function buildFormat(language: Language) {
   const decimalMark: DecimalMark = convention.decimalMark;
   const dollars = new Intl.NumberFormat(convention.tag, { style: "currency", currency: "CAD" });
   const numbers = new Intl.NumberFormat(convention.tag, { maximumFractionDigits: 3 });
-  const date = (day: Day, pattern: string) => format(noonOf(day), pattern, { locale: convention.locale });
+  function date(day: Day, pattern: string): string {
+    // French writes the first of a month as "1er", and the other days as plain numbers.
+    const isOrdinal = language === "fr" && day.endsWith("-01");
+    return format(noonOf(day), isOrdinal ? pattern.replace("d", "do") : pattern, { locale: convention.locale });
+  }
   const money = (cents: number) => `${cents < 0 ? "−" : ""}${dollars.format(Math.abs(cents) / 100)}`;
 
   /** "Jan 1 – Mar 31, 2027" */

@@ -4,7 +4,7 @@ import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { Inter_800ExtraBold } from "@expo-google-fonts/inter/800ExtraBold";
 import { Inter_900Black } from "@expo-google-fonts/inter/900Black";
-import type { TextStyle } from "react-native";
+import { PixelRatio, type TextStyle } from "react-native";
 
 export const TYPEFACES = {
   Inter_400Regular,
@@ -40,3 +40,6 @@ export const TYPE = {
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const SIZE = { touch: 44, control: 46, header: 56, sidebar: 220, wideFrom: 768, column: 640 } as const;
+
+/** For the words beside a figure, in a row that wraps: with large text, the figure drops under them. */
+export const GIVES_WAY_TO_FIGURE = { flexGrow: 1, flexShrink: 1, flexBasis: 96 * PixelRatio.getFontScale() } as const;

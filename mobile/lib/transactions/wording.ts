@@ -44,7 +44,8 @@ export function sortingLabel(books: Pick<Books, "categories">, sorting: Omit<Sor
   return joined(categoryName(category), hasShare && currentFormat().percent(sorting.businessUsePct));
 }
 
-function amountLabel(signed: number): string {
+/** As lists show it: money in has a plus, and money out no sign. */
+export function amountLabel(signed: number): string {
   return signed > 0 ? currentFormat().signedMoney(signed) : currentFormat().money(Math.abs(signed));
 }
 
