@@ -1,4 +1,5 @@
 const babel = ["babel-jest", { presets: ["babel-preset-expo"], configFile: false }];
+const asMetro = { name: "metro", bundler: "metro", supportsReactCompiler: true };
 const alias = { "^@/(.*)$": "<rootDir>/mobile/$1" };
 const shippedAsModules = ["@noble", "@exodus", "env-paths", "ofx-js"];
 
@@ -27,7 +28,7 @@ const onPhone = (platform) => ({
   resolver: "react-native-worklets/jest/resolver.js",
   setupFiles: ["react-native-gesture-handler/jestSetup.js"],
   setupFilesAfterEnv: ["<rootDir>/mobile/test/phone/support/setup.ts"],
-  transform: { "\\.m?[jt]sx?$": [babel[0], { ...babel[1], caller: { name: "metro", bundler: "metro", platform } }] },
+  transform: { "\\.m?[jt]sx?$": [babel[0], { ...babel[1], caller: { ...asMetro, platform } }] },
   transformIgnorePatterns: [
     `/node_modules/(?!.*(react-native|expo|navigation)|@shopify|@gorhom|${shippedAsModules.join("|")})`,
   ],

@@ -1,13 +1,13 @@
-import type { BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
 import type { Category } from "@tracker/core/categories/catalogue";
 import { pickableCategories } from "@tracker/core/categories/picker";
 import type { Subject } from "@tracker/core/categories/suggest";
-import { type ReactNode, useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from "react";
+import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { type ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { Overlay } from "@/components/ui/Overlay";
+import { useAfterFirstFrame } from "@/components/ui/use-after-first-frame";
 import { firstEntries, groupedSections, matchSections, shortlistSections } from "@/lib/categories/sections";
 import { useCategories, useCategoryNames } from "@/lib/categories/use-category-names";
 import { useHighlight } from "@/lib/categories/use-highlight";
@@ -48,11 +48,11 @@ export function CategorySheet({ title, amountCents, subject, selectedId, exclude
   const isWide = useIsWide();
   const { height, fontScale } = useWindowDimensions();
   const nameOf = useCategoryNames();
-  const scroll = useRef<BottomSheetScrollViewMethods>(null);
+  const scroll = useRef<ScrollView>(null);
   const [typed, setTyped] = useState("");
   const [explained, setExplained] = useState<Category>();
   const [opened, toggleKinds] = useOpenedGroups(useCategories().get(selectedId ?? ""));
-  const isWhole = useDeferredValue(true, false);
+  const isWhole = useAfterFirstFrame();
 
   // Taken once, so that a sync does not move rows under the finger.
   const [books] = useState(() => {

@@ -1,9 +1,10 @@
 import { BUILT_IN_CATEGORIES } from "@tracker/core/categories/catalogue";
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { HeaderAction } from "@/components/ui/HeaderAction";
 import { Screen } from "@/components/ui/Screen";
+import { useAfterFirstFrame } from "@/components/ui/use-after-first-frame";
 import { openCategory } from "@/lib/categories/open-category";
 import { firstEntries, groupedSections, matchSections, ownSections } from "@/lib/categories/sections";
 import { useCategoryNames } from "@/lib/categories/use-category-names";
@@ -23,7 +24,7 @@ export function GuideScreen() {
   const [typed, setTyped] = useState("");
   const [isAdding, setAdding] = useState(false);
   const [opened, toggleKinds] = useOpenedGroups();
-  const isWhole = useDeferredValue(true, false);
+  const isWhole = useAfterFirstFrame();
   const sections = typed.trim()
     ? matchSections(books, typed, nameOf)
     : [...ownSections(books), ...groupedSections(BUILT_IN_CATEGORIES, "expense", opened)];

@@ -1,9 +1,9 @@
 import { mayRepeat } from "@tracker/core/entry/changes";
 import { startSplit } from "@tracker/core/entry/splits";
 import type { Transaction } from "@tracker/core/records/transaction";
-import { memo, type ReactNode, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { type Editor, useValues } from "@/lib/entry/use-editor";
+import { AfterFirstFrame } from "../ui/AfterFirstFrame";
 import { Button } from "../ui/Button";
 import { FormText } from "../ui/form-fields";
 import { TwoColumns } from "../ui/SideBySide";
@@ -22,7 +22,7 @@ interface Props {
   saved?: Transaction;
 }
 
-export const EntryFields = memo(function EntryFields({ editor, id, saved }: Props) {
+export function EntryFields({ editor, id, saved }: Props) {
   const { t } = useTranslation();
   const isSplit = editor.partKeys.length > 0;
   const splitButton = <Button kind="link" label={t("entry.split.start")} onPress={() => editor.update(startSplit)} />;
@@ -31,25 +31,22 @@ export const EntryFields = memo(function EntryFields({ editor, id, saved }: Prop
       left={
         <>
           <DetailFields editor={editor} isNew={!saved} />
-          {!saved && <LookAlikeWarning editor={editor} id={id} />}
-          {isSplit ? <SplitParts editor={editor} /> : <SortingFields editor={editor} at={null} aside={splitButton} />}
-          <NoteField editor={editor} />
+          <AfterFirstFrame>
+            {!saved && <LookAlikeWarning editor={editor} id={id} />}
+            {isSplit ? <SplitParts editor={editor} /> : <SortingFields editor={editor} at={null} aside={splitButton} />}
+            <NoteField editor={editor} />
+          </AfterFirstFrame>
         </>
       }
       right={
-        <AfterTheFields>
+        <AfterFirstFrame>
           <HowThisCounts editor={editor} />
           {saved && <Origin saved={saved} />}
           {!isSplit && mayRepeat(saved) && <RepeatChoice editor={editor} />}
-        </AfterTheFields>
+        </AfterFirstFrame>
       }
     />
   );
-});
-
-/** On a phone the workings start out of view, so they are drawn second. */
-function AfterTheFields({ children }: { children: ReactNode }) {
-  return useDeferredValue(true, false) && children;
 }
 
 const LETTERS_IN_A_LINE = 32;

@@ -2,9 +2,10 @@ import { Tabs } from "expo-router/js-tabs";
 import { type ComponentProps, useEffect } from "react";
 import { BottomTabs } from "@/components/ui/BottomTabs";
 import { useArrivalFromOnboarding } from "@/lib/navigation/arrival";
+import type { TabPath } from "@/lib/navigation/destinations";
 import { useReminderTaps } from "@/lib/reminders/use-reminders";
 import { useBooksStatus } from "@/lib/store/books";
-import { screenLayout } from "./screen-layout";
+import { tabLayout } from "./screen-layout";
 
 type TabBarProps = Parameters<NonNullable<ComponentProps<typeof Tabs>["tabBar"]>>[0];
 
@@ -27,12 +28,14 @@ function TabBar({ state, navigation }: TabBarProps) {
   }, [isComplete, navigation]);
 
   const name = state.routes[state.index]?.name;
-  return <BottomTabs current={name === "index" ? "/" : `/${name}`} />;
+  // Going by name spares the router reading an address.
+  const open = (path: TabPath) => navigation.navigate(path.slice(1) || "index");
+  return <BottomTabs current={name === "index" ? "/" : `/${name}`} onOpen={open} />;
 }
 
 /** Each tab's route is memoized, because the router draws every route again at each change of tab. */
 export function MainTabs() {
   useArrivalFromOnboarding();
   useReminderTaps();
-  return <Tabs screenLayout={screenLayout} screenOptions={OPTIONS} tabBar={(props) => <TabBar {...props} />} />;
+  return <Tabs screenLayout={tabLayout} screenOptions={OPTIONS} tabBar={(props) => <TabBar {...props} />} />;
 }

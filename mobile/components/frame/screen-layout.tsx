@@ -1,5 +1,6 @@
 import { useNavigation } from "expo-router";
-import type { ReactElement } from "react";
+import { Fragment, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { ViewPresenceContext } from "@/lib/hooks/use-while-in-view";
 import { HiddenOutOfView } from "./HiddenOutOfView";
 
@@ -13,3 +14,11 @@ export const screenLayout = ({ children }: { children: ReactElement }) => (
     <HiddenOutOfView>{children}</HiddenOutOfView>
   </WithPresence>
 );
+
+function AfreshInEachLanguage({ children }: { children: ReactElement }) {
+  return <Fragment key={useTranslation().i18n.language}>{children}</Fragment>;
+}
+
+/** The tabs outlast a change of language, and would keep the words that they have memoized. */
+export const tabLayout = ({ children }: { children: ReactElement }) =>
+  screenLayout({ children: <AfreshInEachLanguage>{children}</AfreshInEachLanguage> });

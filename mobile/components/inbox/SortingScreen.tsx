@@ -2,7 +2,7 @@ import type { FlashListRef } from "@shopify/flash-list";
 import type { Books } from "@tracker/core/books/books";
 import { suggestFor } from "@tracker/core/categories/suggest";
 import type { Transaction } from "@tracker/core/records/transaction";
-import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from "react";
+import { type ReactElement, type ReactNode, useCallback, useDeferredValue, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, type ScrollViewProps } from "react-native";
 import { ListScreen } from "@/components/transactions/ListScreen";
@@ -11,6 +11,7 @@ import { useSteps } from "@/components/transactions/use-steps";
 import { AppText } from "@/components/ui/AppText";
 import { HeaderAction } from "@/components/ui/HeaderAction";
 import { Waiting } from "@/components/ui/NothingHere";
+import { useAfterFirstFrame } from "@/components/ui/use-after-first-frame";
 import { useIsWide } from "@/lib/hooks/use-is-wide";
 import { useFormat } from "@/lib/i18n/format";
 import { useKeys } from "@/lib/transactions/use-keys";
@@ -72,13 +73,17 @@ export function SortingScreen({ title, kind, books, rows, count, notices, empty,
         },
   );
 
+  // The swipe is answered first. The chips, and the list behind the sheet, follow it.
+  const settledBooks = useDeferredValue(books);
+  const isSheetOpening = !useAfterFirstFrame(picking) && picking !== null;
+
   const currentId = ids ? undefined : current?.id;
   const firstItems = useCallback((wanted: number) => rows.slice(0, wanted), [rows]);
   const renderItem = useCallback(
     ({ item: row }: { item: Transaction }) => (
       <SwipeRow
         labels={labels}
-        chip={suggestFor(books, row)}
+        chip={suggestFor(settledBooks, row)}
         row={row}
         isSelected={ids?.has(row.id)}
         isCurrent={hasKeys && row.id === currentId}
@@ -87,7 +92,7 @@ export function SortingScreen({ title, kind, books, rows, count, notices, empty,
         onSort={sort}
       />
     ),
-    [books, labels, ids, currentId, hasKeys, isWide, toggle, sort],
+    [settledBooks, labels, ids, currentId, hasKeys, isWide, toggle, sort],
   );
 
   const hint = ids ? "" : t(hasKeys ? "inbox.keysHint" : "inbox.swipeHint");
@@ -127,7 +132,7 @@ export function SortingScreen({ title, kind, books, rows, count, notices, empty,
     >
       <RowList
         ref={list}
-        isHeld={picking !== null}
+        isHeld={isSheetOpening}
         firstItems={firstItems}
         renderItem={renderItem}
         keyExtractor={idOf}

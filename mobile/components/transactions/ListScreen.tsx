@@ -40,12 +40,11 @@ export function ListScreen({ title, kind, runs, isComplete, selection, steps, ac
     }, [isSelecting, stop]),
   );
 
+  const hasRows = runs.some(({ rows }) => rows.length > 0);
   const browsing = (
     <>
       {actions}
-      {runs.some(({ rows }) => rows.length > 0) && (
-        <HeaderAction label={t("transactions.select.start")} onPress={() => select([])} />
-      )}
+      {hasRows && <HeaderAction label={t("transactions.select.start")} onPress={() => select([])} />}
       {kind === "tab" && <HeaderAction label={t("transactions.add")} icon="add" onPress={openNewTransaction} />}
     </>
   );

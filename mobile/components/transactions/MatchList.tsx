@@ -40,6 +40,7 @@ function itemsOf(months: readonly MonthMatches[], count: number): Item[] {
   return items;
 }
 
+const keyOf = (item: Item) => (typeof item === "string" ? item : item.row.id);
 const typeOf = (item: Item) => typeof item;
 
 /** Transactions under month headings, newest first. */
@@ -76,6 +77,7 @@ export function MatchList({ books, matches, selection, header, empty, searchText
       ref={list}
       firstItems={firstItems}
       renderItem={renderItem}
+      keyExtractor={keyOf}
       getItemType={typeOf}
       ListHeaderComponent={header}
       ListEmptyComponent={matches.isComplete ? empty : <Waiting text={t("transactions.looking")} />}

@@ -1,6 +1,7 @@
-import { StyleSheet, Text, type TextProps } from "react-native";
+import { StyleSheet, type TextProps } from "react-native";
 import { themedStyles } from "@/lib/theme/styles";
 import { TYPE } from "@/lib/theme/tokens";
+import { PlainText } from "./PlainText";
 
 const TONES = [
   "text",
@@ -26,7 +27,9 @@ export interface AppTextProps extends TextProps {
 
 export function AppText({ variant = "body", tone = "text", figure, style, ...props }: AppTextProps) {
   const tones = useTones();
-  return <Text {...props} style={[variants[variant], tones[tone], figure ? styles.figure : styles.words, style]} />;
+  return (
+    <PlainText {...props} style={[variants[variant], tones[tone], figure ? styles.figure : styles.words, style]} />
+  );
 }
 
 const variants = StyleSheet.create(TYPE);

@@ -1,4 +1,5 @@
 import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { problemText } from "@/lib/i18n";
 import { ChoiceRow, type ChoiceRowProps } from "./ChoiceRow";
 import type { DateFieldProps } from "./date-field-props";
@@ -17,8 +18,9 @@ type Bound<Props, Values extends FieldValues, Output> = Omit<Props, "value" | "o
   Binding<Values, Output>;
 
 function useBinding<Values extends FieldValues, Output>(binding: Binding<Values, Output>) {
+  const { t } = useTranslation();
   const { field, fieldState } = useController(binding);
-  return { ...field, error: fieldState.error && problemText(fieldState.error.message ?? "") };
+  return { ...field, error: fieldState.error && problemText(fieldState.error.message ?? "", t) };
 }
 
 export function FormText<Values extends FieldValues, Output>({

@@ -27,6 +27,6 @@ export function useAttempt() {
 
   const retry =
     failed?.code === "unreachable" ? { label: t("common.retry"), onPress: () => attempt(failed.task) } : undefined;
-  const failure = failed && <Notice kind="danger" text={problemText(failed.code)} action={retry} />;
+  const failure = failed && <Notice kind="danger" text={problemText(failed.code, t)} action={retry} />;
   return { attempt, busy, failure };
 }

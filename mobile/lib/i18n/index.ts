@@ -36,8 +36,8 @@ export const i18n = i18next;
 
 export const currentLanguage = (): Language => (i18next.language === "fr" ? "fr" : "en");
 
-/** The sentence for a problem code. Any feature's locale file may hold one under `problems`. */
-export function problemText(code: string): string {
+/** The sentence for a problem code. Any feature's locale file may hold one under `problems`. Pass the hook's `t` where the language can change while the sentence shows. */
+export function problemText(code: string, t = i18next.t): string {
   const keys = Object.keys(en).map((feature) => `${feature}.problems.${code}`);
-  return i18next.t(keys, { defaultValue: i18next.t("common.problems.unknown") });
+  return t(keys, { defaultValue: t("common.problems.unknown") });
 }
