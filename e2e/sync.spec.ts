@@ -165,6 +165,30 @@ test("a 401 leads to sign-in, and the queue is sent after it", async ({ page, co
   await expect.poll(() => classificationsOn(page, token)).toEqual({ Bakery: "personal" });
 });
 
+test("an unsent change that was lost with the key is told once", async ({ page, context, openBooks }) => {
+  await openBooks({ transactions: unsorted("Bakery") });
+  await expect(row(page, "Bakery")).toBeVisible();
+  await context.route("**/records/**", (route) => route.abort());
+  await markPersonal(page, "Bakery");
+  await expect(text(page, "Offline · 1 change waiting")).toBeVisible();
+  await page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        const opening = indexedDB.open("books");
+        opening.onsuccess = () => {
+          opening.result.transaction("keys", "readwrite").objectStore("keys").delete("cache").onsuccess = resolve;
+        };
+      }),
+  );
+  await page.reload();
+
+  const notice = page.getByRole("button", { name: /could not be read/ });
+  await expect(notice).toBeVisible();
+  await expect(row(page, "Bakery")).toBeVisible();
+  await notice.click();
+  await expect(notice).toBeHidden();
+});
+
 test("no description, address or token can be read in the browser's storage", async ({ page, context, openBooks }) => {
   const { email } = await openBooks({ transactions: unsorted("Marker7391") });
   const { authorization } = (await page.waitForRequest(/\/sync\?/)).headers();
