@@ -173,7 +173,7 @@ test("an unfinished period says so beside Mark Filed, and one that moves after p
   const { token } = await openBooks({ transactions: [sale(), aTransaction({ id: "toner" })] });
   await goTo(page, "Taxes");
   await button(page, "Mark Paid, Oct – Dec 2026").click();
-  await button(page, /^Check Oct – Dec 2026 before you file/).click();
+  await button(page, /^Oct – Dec 2026 has unfinished transactions/).click();
   await expect(text(page, "1 transaction has no tax entered")).toBeVisible();
 
   await server.upload(token, [{ type: "transaction", record: paper() }]);

@@ -1,10 +1,9 @@
 // Four people go from signing up to the figures that they would file. Each expected figure is worked out beside it.
+import { aTrip } from "../core/test/support/trips";
 import { en } from "../mobile/lib/i18n/locales/en";
 import { fr } from "../mobile/lib/i18n/locales/fr";
-import { button, choice, expect, field, goTo, swipe, test, text, working } from "./support";
-import { onboard, signUp } from "./support/journeys";
-
-const startingWith = (words) => new RegExp(`^${words.replace(/{{.*/, "").replace(/[$().]/g, "\\$&")}`);
+import { aTransaction, aUseRecord, button, choice, expect, field, goTo, swipe, test, text, working } from "./support";
+import { onboard, signUp, worded } from "./support/journeys";
 
 /** `tax` is a figure in the suggestion to accept. */
 async function add(page, { income = false, amount, date, description, category, tax = null }, words = en) {
@@ -14,13 +13,13 @@ async function add(page, { income = false, amount, date, description, category, 
   await field(page, words.entry.amount).fill(amount);
   await field(page, words.entry.date).fill(date);
   await field(page, words.entry.description).fill(description);
-  await button(page, startingWith(words.entry.category)).click();
+  await button(page, worded(words.entry.category)).click();
   const name = words.categories.names[category];
   await page.getByRole("searchbox").fill(name);
-  await button(page.getByRole("dialog"), startingWith(`${name},`))
+  await button(page.getByRole("dialog"), worded(`${name},`))
     .first()
     .click();
-  if (tax) await button(page, startingWith(words.entry.includes)).filter({ hasText: tax }).first().click();
+  if (tax) await button(page, worded(words.entry.includes)).filter({ hasText: tax }).first().click();
   await button(page, words.common.save).click();
   await expect(field(page, words.entry.amount)).toHaveCount(0);
 }
@@ -31,7 +30,7 @@ async function openYear(page, words = en) {
 }
 
 async function expectForm(page, form, lines) {
-  await button(page, startingWith(form)).click();
+  await button(page, worded(form)).click();
   for (const [line, figure] of Object.entries(lines))
     await expect(working(page, new RegExp(` ${line}: `))).toContainText(figure);
 }
@@ -85,6 +84,18 @@ test("a Toronto rideshare driver sorts a statement and claims 80% of the car", a
     9368: "$7,400.00",
     9946: "$12,600.00",
   });
+
+  // After filing, a quarter of the fees turns out to be personal: $650 × 25% less in credits.
+  await button(page, "Back").click();
+  await goTo(page, "Taxes");
+  await button(page, "Mark Filed, Oct – Dec 2026").click();
+  await goTo(page, "Transactions");
+  await button(page, /^Service fees, /).click();
+  await field(page, "Business use").fill("75 %");
+  await expect(text(page, "would be off: $162.50 more GST/HST owed")).toBeVisible();
+  await button(page, "Save").click();
+  await openYear(page);
+  await expectForm(page, "T2125", { 8871: "$3,750.00", 9946: "$13,850.00" });
 });
 
 test("a Halifax designer who registers in July earns credits only from then", async ({ page, server }) => {
@@ -194,8 +205,26 @@ test.describe("in French", () => {
 
     // $500 − $50 of GST, and $997.50 − $99.75 of QST.
     await openYear(page, fr);
-    await expect(working(page, startingWith(fr.taxes.net.gstHst.owed))).toContainText("450,00 $");
-    await expect(working(page, startingWith(fr.taxes.net.qst.owed))).toContainText("897,75 $");
+    await expect(working(page, worded(fr.taxes.net.gstHst.owed))).toContainText("450,00 $");
+    await expect(working(page, worded(fr.taxes.net.qst.owed))).toContainText("897,75 $");
     await expectForm(page, "T2125", { 8299: "10 000,00 $", 8910: "1 000,00 $", 9946: "9 000,00 $" });
   });
+});
+
+test("a driver who moves the fiscal year is told what follows, and each year keeps its own trips", async ({
+  page,
+  openBooks,
+}) => {
+  await openBooks({
+    transactions: [aTransaction({ date: "2026-03-10", categoryId: "vehicle-fuel", amountCents: 10000 })],
+    useRecords: [aUseRecord({ id: "car", totalQty: 1000, businessQty: 0, usesLogbook: true })],
+    trips: [aTrip({ date: "2026-03-10", km: 100 }), aTrip({ date: "2026-11-10", km: 300 })],
+  });
+  await page.goto("/settings/profile");
+  await field(page, "Start month").selectOption("07");
+  await expect(text(page, /^Every tax year gets new dates/)).toBeVisible();
+  await button(page, "Save").click();
+  await openYear(page);
+  // 100 of 1,000 km, without November's trip.
+  await expect(working(page, "Total deductions: $10.00")).toBeVisible();
 });

@@ -134,6 +134,13 @@ describe("the exports", () => {
       .map(([title, ...rows]) => [title, rows]),
   );
 
+  test("the accountant's file does not call home costs personal while no record covers them", () => {
+    const rent = aTransaction({ categoryId: "home-rent", amountCents: 100000 });
+    expect(accountantCsv(booksWith({ transactions: [rent] }), YEAR, TODAY, words)).toContain(
+      "withoutRecord,1000.00\r\npersonalPart,0.00\r\nbusinessPart,0.00",
+    );
+  });
+
   test("the accountant's file has the totals and workings", () => {
     expect(sections.t2125).toContain("line 9946,8815.42,9946");
     expect(sections.periods.at(-1)).toBe(

@@ -4,6 +4,15 @@ import { en } from "../../mobile/lib/i18n/locales/en";
 
 // Each takes the app's words in the language under test.
 
+/** Matches a label that starts with one of the app's strings, whatever fills its placeholders. */
+export const worded = (words) =>
+  new RegExp(
+    `^${words
+      .replace(/[$().?]/g, "\\$&")
+      .replace(/{{\w+}}/g, ".*")
+      .replace(/\s/g, "\\s")}`,
+  );
+
 export async function signUp(page, server, words = en) {
   const email = `owner-${randomUUID()}@example.com`;
   await page.goto("/");

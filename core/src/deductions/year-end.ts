@@ -87,6 +87,8 @@ function partSeven(books: Books, taxYear: number, tallies: readonly Tally[], bef
 
   return {
     ...costs,
+    // Costs that no record covers are not known to be personal.
+    personalPartCents: sumOf(homes, (home) => home.personalPartCents),
     taxYear,
     homes,
     missing: missingRecordsAmong(tallies)[0] ?? null,

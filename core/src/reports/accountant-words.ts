@@ -25,6 +25,7 @@ export type AccountantPhrase =
       | "awaitingKm"
       | "sharePct"
       | "totalCosts"
+      | "withoutRecord"
       | "personalPart"
       | "businessPart"
     )

@@ -45,6 +45,7 @@ export function workingsRows(books: Books, taxYear: number, { phrase, categoryNa
       ...home.homes.flatMap(recordRows),
       ...costRows(home.costs),
       money("totalCosts", home.costCents),
+      ...(home.missing ? [money("withoutRecord", home.missing.unclaimedCents)] : []),
       money("personalPart", home.personalPartCents),
       money("businessPart", home.deductibleCents),
       ...(home.isLimited ? limit : []),

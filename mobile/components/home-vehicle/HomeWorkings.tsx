@@ -1,5 +1,4 @@
 import type { Books } from "@tracker/core/books/books";
-import { sumOf } from "@tracker/core/deductions/amounts";
 import { homeWorksheet } from "@tracker/core/deductions/year-end";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
@@ -35,7 +34,7 @@ export const HomeWorkings = memo(function HomeWorkings({ books, taxYear }: { boo
     ...costs.map((cost) => costRow(cost)),
     costs.length > 1 && row(t("homeVehicle.sheet.allCosts"), sheet.costCents),
     missing && row(t("homeVehicle.sheet.withoutRecord"), -missing.unclaimedCents),
-    homes.length > 0 && row(t("homeVehicle.sheet.personalPart"), -sumOf(homes, (home) => home.personalPartCents)),
+    homes.length > 0 && row(t("homeVehicle.sheet.personalPart"), -sheet.personalPartCents),
     ...shareRows,
   ];
   const carriedIn = sheet.isCarriedInTyped
