@@ -14,9 +14,11 @@ test("onboarding names what is missing at its field, and keeps what was typed", 
   await signUp(page, server);
   await button(page, "Continue").click();
   await expect(page.getByRole("alert")).toHaveText(["Fill this in.", "Choose one.", "Choose one."]);
+  await expect(text(page, "Check the fields marked in red.")).toBeInViewport();
   await field(page, "Business name").fill("Studio Nord");
   await choice(page, "Incorporated").click();
   await field(page, "Province or territory").selectOption("BC");
+  await expect(text(page, "Check the fields marked in red.")).toBeHidden();
   await expectAccessible(page);
   await button(page, "Continue").click();
 

@@ -13,7 +13,7 @@ import { AUTOMATIC_STAMP } from "../sync/version";
 import { kmBetween, kmOf } from "./distance";
 import { logbookOf } from "./logbook";
 import { asksCarriedIn, type RecordAnswers } from "./record-answers";
-import { datesInUse, NO_KILOMETRES, type RecordDraft, type RecordPlace } from "./records";
+import { datesInUse, NO_KILOMETRES, type RecordDraft, type RecordPlace, recordWithId } from "./records";
 import { type AnswerReader, answerReader, typedMeasure } from "./typed-answers";
 
 const RULES = useRecordSchema.shape;
@@ -59,7 +59,7 @@ function readDates({ books, place, read, refuse }: Form) {
 }
 
 function readReplaced({ books, answers, refuse }: Form, startDate: Day | null | undefined): RecordOutcome["replaced"] {
-  const earlier = books.useRecords.find(({ id }) => id === answers.replacesId);
+  const earlier = recordWithId(books, answers.replacesId);
   if (!earlier) return null;
   const inUse = datesInUse(earlier, books.business.fiscalYearStart);
   if (!startDate) refuse("startDate", "is_not_a_date");
@@ -128,7 +128,7 @@ function changesFor(record: RecordDraft, replaced: RecordOutcome["replaced"]): C
 
 function readRecord(form: Form, today: Day): RecordOutcome {
   const { books, place, read, refuse, hasRefused } = form;
-  const saved = books.useRecords.find(({ id }) => id === place.id);
+  const saved = recordWithId(books, place.id);
   const dates = readDates(form);
   const replaced = readReplaced(form, dates.startDate);
   const logbook = logbookOf(books.trips, place.id);

@@ -18,6 +18,9 @@ export type RecordPlace = Pick<UseRecord, "id" | "kind" | "taxYear">;
 /** The quantities of a vehicle whose kilometres are not known yet. */
 export const NO_KILOMETRES = { totalQty: 1, businessQty: 0, usesLogbook: false } as const;
 
+export const recordWithId = ({ useRecords }: Books, id: string | null): UseRecord | undefined =>
+  useRecords.find((record) => record.id === id);
+
 /** In the order in which they came into use, the same on every device. */
 export function recordsInYear(books: Books, kind: UseKind, taxYear: number): UseRecord[] {
   const order = ({ startDate, createdAt, id }: UseRecord) => `${startDate ?? "0"} ${createdAt ?? ""} ${id}`;

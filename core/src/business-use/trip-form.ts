@@ -10,7 +10,7 @@ import { type Trip, tripSchema } from "../records/trip";
 import { quantity } from "../records/use-record";
 import { kmBetween } from "./distance";
 import { logbookOf, readingBefore } from "./logbook";
-import { datesInUse, NO_KILOMETRES, type RecordPlace } from "./records";
+import { datesInUse, NO_KILOMETRES, type RecordPlace, recordWithId } from "./records";
 import { type AnswerReader, answerReader, measureText, typedMeasure } from "./typed-answers";
 
 const RULES = tripSchema.shape;
@@ -44,7 +44,7 @@ export interface TripSetting {
 /** One trip for each chosen day, still without an id. */
 export type TypedTrips = Omit<Draft<"trip">, "id">[];
 
-const savedVehicle = ({ books, vehicle }: TripSetting) => books.useRecords.find(({ id }) => id === vehicle.id);
+const savedVehicle = ({ books, vehicle }: TripSetting) => recordWithId(books, vehicle.id);
 
 /** The days on which the vehicle can have made a trip. */
 export function daysForTrips(setting: TripSetting): DayRange {

@@ -1,6 +1,5 @@
 import { changeProfile, effectsOnPastYears } from "@tracker/core/business/profile-change";
 import { profileForm } from "@tracker/core/business/profile-form";
-import { useMemo } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FiledPeriodNotice } from "@/components/taxes/FiledPeriodNotice";
@@ -16,8 +15,8 @@ export function ProfileEffects({ form: { control } }: { form: ProfileForm }) {
   const today = useToday();
   // The name moves no figure, so typing it does not work the filed returns out again.
   const answers = useWatch({ control, compute: (typed) => ({ ...typed, name: "-" }) });
-  const profile = useMemo(() => profileForm(today).safeParse(answers).data, [today, answers]);
-  const changes = useMemo(() => (profile ? changeProfile(books, profile) : []), [books, profile]);
+  const profile = profileForm(today).safeParse(answers).data;
+  const changes = profile ? changeProfile(books, profile) : [];
   return (
     <>
       {(profile ? effectsOnPastYears(books, profile) : []).map((effect) => (

@@ -1,6 +1,6 @@
 import type { Books } from "@tracker/core/books/books";
 import { frequentTrips, type Logbook } from "@tracker/core/business-use/logbook";
-import { keepsLogbook } from "@tracker/core/business-use/records";
+import { keepsLogbook, recordWithId } from "@tracker/core/business-use/records";
 import type { VehiclePlace } from "@tracker/core/business-use/trip-form";
 import { tripsExceedTotal } from "@tracker/core/deductions/use-share";
 import { useTranslation } from "react-i18next";
@@ -25,7 +25,7 @@ interface Props {
 export function LogbookSummary({ books, vehicle, logbook }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const record = books.useRecords.find(({ id }) => id === vehicle.id);
+  const record = recordWithId(books, vehicle.id);
   const year = format.taxYear(vehicle.taxYear, books.business.fiscalYearStart);
   const fix = { label: t("common.fix"), onPress: () => backToVehicle(vehicle) };
   const frequent = frequentTrips(books.trips);

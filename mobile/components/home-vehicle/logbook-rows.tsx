@@ -11,7 +11,7 @@ import { openTrip } from "@/lib/home-vehicle/addresses";
 import { kmText, tripsText } from "@/lib/home-vehicle/wording";
 import { currentFormat, useFormat } from "@/lib/i18n/format";
 import { themedStyles } from "@/lib/theme/styles";
-import { SPACE } from "@/lib/theme/tokens";
+import { GIVES_WAY_TO_FIGURE, SPACE } from "@/lib/theme/tokens";
 
 export const MonthRow = memo(function MonthRow({ total }: { total: MonthTotal }) {
   const totals = (
@@ -54,7 +54,9 @@ const useStyles = themedStyles((palette) => ({
   trip: {
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACE.md,
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    columnGap: SPACE.md,
     paddingHorizontal: 14,
     paddingVertical: 10,
     backgroundColor: palette.card,
@@ -62,5 +64,5 @@ const useStyles = themedStyles((palette) => ({
     borderTopWidth: 0,
     borderColor: palette.border,
   },
-  words: { flex: 1, gap: 1 },
+  words: { ...GIVES_WAY_TO_FIGURE, gap: 1 },
 }));

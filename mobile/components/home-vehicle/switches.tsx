@@ -1,5 +1,5 @@
 import type { Books } from "@tracker/core/books/books";
-import { datesInUse, yearsOnOffer } from "@tracker/core/business-use/records";
+import { datesInUse, recordWithId, yearsOnOffer } from "@tracker/core/business-use/records";
 import { CALENDAR_YEAR_START } from "@tracker/core/calendar/fiscal-year";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
@@ -66,7 +66,7 @@ export function RecordSwitch({ editor: { books, preview, place }, drafts, record
   const format = useFormat();
   const choices = records.map((record) => {
     const typedName = drafts.all.find((draft) => draft.place.id === record.id)?.typed.name?.trim();
-    const dated = preview.useRecords.find(({ id }) => id === record.id);
+    const dated = recordWithId(preview, record.id);
     return {
       value: record.id,
       label: typedName || (record.saved ? recordName(books, record) : t(`homeVehicle.${place.kind}.new`)),

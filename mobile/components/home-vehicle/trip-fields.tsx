@@ -5,7 +5,6 @@ import {
   type TripSetting,
   type TypedTrips,
 } from "@tracker/core/business-use/trip-form";
-import { memo } from "react";
 import { type Control, useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/ui/Card";
@@ -21,7 +20,7 @@ interface Props {
   setting: TripSetting;
 }
 
-export const TripFields = memo(function TripFields({ control, setting }: Props) {
+export function TripFields({ control, setting }: Props) {
   const { t } = useTranslation();
   return (
     <>
@@ -36,7 +35,7 @@ export const TripFields = memo(function TripFields({ control, setting }: Props) 
       <TripDistance control={control} setting={setting} />
     </>
   );
-});
+}
 
 function TripDays({ control, setting }: Props) {
   const { t } = useTranslation();

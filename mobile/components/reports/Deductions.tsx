@@ -4,7 +4,7 @@ import { type DeductionBar, deductionBars } from "@tracker/core/reports/deductio
 import type { Report } from "@tracker/core/reports/report";
 import { formFor } from "@tracker/core/reports/tax-form";
 import { useTranslation } from "react-i18next";
-import { PixelRatio, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { inCategories, opening } from "@/components/taxes/opening";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
@@ -15,7 +15,7 @@ import { Workings } from "@/components/ui/Workings";
 import { useCategoryNames } from "@/lib/categories/use-category-names";
 import { useFormat } from "@/lib/i18n/format";
 import { useBooks } from "@/lib/store/books";
-import { SPACE } from "@/lib/theme/tokens";
+import { GIVES_WAY_TO_FIGURE, SPACE } from "@/lib/theme/tokens";
 
 function Bar({ bar, largestCents, range }: { bar: DeductionBar; largestCents: number; range: DayRange }) {
   const { t } = useTranslation();
@@ -85,8 +85,7 @@ export function Deductions({ report: { expenses, totals, range }, isWhole }: { r
 
 const styles = StyleSheet.create({
   bar: { gap: 6, paddingHorizontal: 14, paddingVertical: SPACE.md },
-  // With large text, the figure drops under the name.
   words: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", columnGap: SPACE.md },
-  name: { flexGrow: 1, flexBasis: 120 * PixelRatio.getFontScale() },
+  name: GIVES_WAY_TO_FIGURE,
   joined: { marginTop: -1 },
 });

@@ -43,9 +43,8 @@ export function ExportButtons({ range }: { range: DayRange | undefined }) {
       await shareCsv(`${t(`reports.export.file.${kind}`)}-${range.start}-${range.end}.csv`, fileText(kind, range));
     } catch {
       showToast({ text: t("reports.export.failed"), failure: true });
-    } finally {
-      setMaking(null);
     }
+    setMaking(null);
   }
 
   const propsFor = (kind: ExportKind) => ({

@@ -1,4 +1,6 @@
+import type { Books } from "@tracker/core/books/books";
 import { type Deadline, nextDeadline, owedCents } from "@tracker/core/sales-tax/deadlines";
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui/Notice";
 import { useToday } from "@/lib/hooks/use-today";
@@ -7,10 +9,14 @@ import { useBooks, useBooksStatus } from "@/lib/store/books";
 import { dueWords } from "./deadline-words";
 import { openPeriod } from "./open-period";
 
-function useNextDeadline(): Deadline | null {
-  const books = useBooks();
+function useNextDeadline(books: Books | null): Deadline | null {
   const today = useToday();
-  return useBooksStatus(({ complete }) => complete) ? nextDeadline(books, today) : null;
+  return books && nextDeadline(books, today);
+}
+
+function useWholeBooks(): Books | null {
+  const books = useBooks();
+  return useBooksStatus(({ complete }) => complete) ? books : null;
 }
 
 function Alarm({ deadline, text, actionLabel }: { deadline: Deadline; text: string; actionLabel: string }) {
@@ -28,7 +34,8 @@ function Alarm({ deadline, text, actionLabel }: { deadline: Deadline; text: stri
 export function DeadlineNotice() {
   const { t } = useTranslation();
   const format = useFormat();
-  const deadline = useNextDeadline();
+  // A swipe should not wait for it.
+  const deadline = useNextDeadline(useDeferredValue(useWholeBooks()));
   if (!deadline) return null;
   const { kind, period } = deadline;
   const subject = kind === "payment" && period.figures.qst ? "paymentWithQst" : kind;
@@ -45,7 +52,7 @@ export function DeadlineNotice() {
 export function EndedPeriodNotice() {
   const { t } = useTranslation();
   const format = useFormat();
-  const deadline = useNextDeadline();
+  const deadline = useNextDeadline(useWholeBooks());
   if (!deadline) return null;
   const text = t(`taxes.notice.${deadline.kind}For`, {
     amount: format.money(owedCents(deadline.period)),

@@ -1,6 +1,6 @@
 import type { Books } from "@tracker/core/books/books";
 import { BLANK_RECORD, type RecordAnswers, recordAnswers } from "@tracker/core/business-use/record-answers";
-import type { RecordPlace } from "@tracker/core/business-use/records";
+import { type RecordPlace, recordWithId } from "@tracker/core/business-use/records";
 import { useState } from "react";
 import { useFormat } from "@/lib/i18n/format";
 
@@ -16,7 +16,7 @@ export function useDrafts(books: Books) {
   const [drafts, setDrafts] = useState<readonly UnsavedForm[]>([]);
 
   function differsFromSaved({ place, typed }: UnsavedForm): boolean {
-    const saved = books.useRecords.find(({ id }) => id === place.id);
+    const saved = recordWithId(books, place.id);
     const before = saved ? recordAnswers(saved, decimalMark) : BLANK_RECORD;
     return Object.entries(typed).some(([field, value]) => before[field as keyof RecordAnswers] !== value);
   }
