@@ -4,7 +4,7 @@ import { aTrip } from "../core/test/support/trips";
 import { en } from "../mobile/lib/i18n/locales/en";
 import { fr } from "../mobile/lib/i18n/locales/fr";
 import { demoRecords } from "../scripts/support/demo-books";
-import { aTransaction, button, expect, expectAccessible, PASSWORD, signIn, test, TODAY } from "./support";
+import { aTransaction, button, expect, expectAccessible, PASSWORD, signInToStay, test, TODAY } from "./support";
 import { enlargeText } from "./support/large-text";
 import { worded } from "./support/journeys";
 
@@ -114,7 +114,7 @@ for (const { width, words, textScale, ...look } of LOOKS) {
         { type: "transaction", record: longest },
         { type: "trip", record: trip },
       ]);
-      await signIn(page, email);
+      await signInToStay(page, email);
       for (const address of ADDRESSES) {
         await test.step(address, async () => {
           await page.goto(address);

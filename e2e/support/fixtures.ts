@@ -31,6 +31,12 @@ function isCacheWritten() {
   });
 }
 
+/** After this, `page.goto` opens any address. */
+export async function signInToStay(page, email) {
+  await signIn(page, email);
+  await expect.poll(() => page.evaluate(isCacheWritten)).toBe(true);
+}
+
 export const test = base.extend<any, any>({
   server: [
     async ({}, provide) => {
@@ -56,8 +62,7 @@ export const test = base.extend<any, any>({
       const email = `owner-${randomUUID()}@example.com`;
       const { token } = await server.signUp(email, PASSWORD);
       await server.upload(token, recordsToUpload(records));
-      await signIn(page, email);
-      await expect.poll(() => page.evaluate(isCacheWritten)).toBe(true);
+      await signInToStay(page, email);
       return { email, token };
     }),
 
@@ -70,7 +75,7 @@ export const test = base.extend<any, any>({
       contexts.push(context);
       await watch(context, server.url, faults);
       const page = await context.newPage();
-      await signIn(page, email);
+      await signInToStay(page, email);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
