@@ -20,7 +20,8 @@ export function DateField({ value, onChange, earliest, latest, placeholder, ...f
   const options = {
     mode: "date",
     value: noonOf(shown),
-    minimumDate: earliest ? noonOf(earliest) : undefined,
+    // The library throws on a range that holds no day. The form then says why the day picked will not do.
+    minimumDate: earliest && !(latest && earliest > latest) ? noonOf(earliest) : undefined,
     maximumDate: latest ? noonOf(latest) : undefined,
     onValueChange: (_event: unknown, picked: Date) => onChange(localDay(picked)),
   } as const;
