@@ -10,6 +10,7 @@ import { CategorySheet } from "@/components/categories/CategorySheet";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { CheckRow } from "@/components/ui/CheckRow";
+import { GIVES_WAY_TO_FIGURE } from "@/lib/theme/tokens";
 import { taxLabel } from "@/lib/transactions/tax-wording";
 import { TaxPanel } from "./TaxPanel";
 
@@ -74,7 +75,7 @@ export function SortSheet({ books, row, onFinish }: Props) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", alignItems: "center" },
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end" },
   edit: { justifyContent: "flex-end", paddingRight: 14 },
-  box: { flex: 1 },
+  box: GIVES_WAY_TO_FIGURE,
 });

@@ -65,7 +65,14 @@ export function BulkBar({ runs, isComplete, ids, selection, saveStep }: Props) {
 
   const hasAll = rows.length === all.length;
   const action = (label: string, onPress: () => void) => (
-    <Button kind="plain" label={label} onPress={onPress} disabled={!rows.length || !isComplete} style={styles.action} />
+    <Button
+      kind="plain"
+      label={label}
+      onPress={onPress}
+      disabled={!rows.length || !isComplete}
+      maxFontSizeMultiplier={1.3}
+      style={styles.action}
+    />
   );
   const classify = (classification: "business" | "personal") =>
     action(t(`common.classification.${classification}`), () => apply({ kind: "classify", classification }));

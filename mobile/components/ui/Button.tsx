@@ -16,10 +16,12 @@ interface Props {
   spokenLabel?: string;
   disabled?: boolean;
   busy?: boolean;
+  /** For a crowded bar, as the tabs and the header have. */
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, kind = "primary", icon, spokenLabel, disabled, busy, style }: Props) {
+export function Button({ label, onPress, kind = "primary", icon, spokenLabel, disabled, busy, style, ...text }: Props) {
   const styles = useStyles();
   const palette = usePalette();
   const tone = TONE_OF_KIND[kind];
@@ -36,7 +38,7 @@ export function Button({ label, onPress, kind = "primary", icon, spokenLabel, di
       ) : (
         icon && <Icon name={icon} tone={tone} size={18} />
       )}
-      <AppText variant={kind === "link" ? "action" : "strong"} tone={tone} style={styles.label}>
+      <AppText {...text} variant={kind === "link" ? "action" : "strong"} tone={tone} style={styles.label}>
         {label}
       </AppText>
     </Tappable>

@@ -29,7 +29,7 @@ export function DialogHost({ id }: { id: string }) {
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
         <View style={styles.dialog}>
-          <AppText variant="title" role="heading">
+          <AppText variant="title" role="heading" maxFontSizeMultiplier={1.3}>
             {question.title}
           </AppText>
           {question.message ? <AppText tone="secondary">{question.message}</AppText> : null}

@@ -1,13 +1,10 @@
 import type { ReactNode } from "react";
-import { PixelRatio, View } from "react-native";
+import { View } from "react-native";
 import { themedStyles } from "@/lib/theme/styles";
-import { SPACE } from "@/lib/theme/tokens";
+import { HAS_LARGE_TEXT, SPACE } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Tappable } from "./Tappable";
-
-/** With larger text, the words need the icon's room. */
-const HAS_ROOM_FOR_ICON = PixelRatio.getFontScale() < 1.5;
 
 interface Props {
   title: string;
@@ -26,7 +23,7 @@ export function ListRow({ title, detail, icon, trailing, spokenLabel, selected, 
   const style = [styles.row, selected && styles.selected];
   const content = (
     <>
-      {icon && (HAS_ROOM_FOR_ICON || selected) && (
+      {icon && (!HAS_LARGE_TEXT || selected) && (
         <View style={[styles.tile, selected && styles.selectedTile]}>
           <Icon name={icon} tone={selected ? "onGold" : "icon"} />
         </View>

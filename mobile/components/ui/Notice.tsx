@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { themedStyles } from "@/lib/theme/styles";
-import { SIZE } from "@/lib/theme/tokens";
+import { HAS_LARGE_TEXT, SIZE } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Tappable } from "./Tappable";
@@ -24,7 +24,7 @@ export function Notice({ text, kind = "warning", icon, action }: Props) {
   const style = [styles.notice, styles[kind]];
   const content = (
     <>
-      <Icon name={icon ?? LOOKS[kind].icon} tone={LOOKS[kind].tone} />
+      {!HAS_LARGE_TEXT && <Icon name={icon ?? LOOKS[kind].icon} tone={LOOKS[kind].tone} />}
       <AppText variant="label" style={styles.text} role={kind === "danger" ? "alert" : undefined}>
         {text}
       </AppText>
@@ -45,8 +45,8 @@ export function Notice({ text, kind = "warning", icon, action }: Props) {
 
 const useStyles = themedStyles((palette) => ({
   notice: {
-    flexDirection: "row",
-    alignItems: "center",
+    flexDirection: HAS_LARGE_TEXT ? "column" : "row",
+    alignItems: HAS_LARGE_TEXT ? "stretch" : "center",
     gap: 10,
     minHeight: SIZE.touch,
     paddingHorizontal: 12,
@@ -59,6 +59,6 @@ const useStyles = themedStyles((palette) => ({
   warning: { borderLeftColor: palette.gold },
   danger: { borderLeftColor: palette.danger },
   info: { borderLeftColor: palette.faint },
-  text: { flex: 1 },
-  action: { maxWidth: "40%", textAlign: "right" },
+  text: HAS_LARGE_TEXT ? {} : { flex: 1 },
+  action: { maxWidth: HAS_LARGE_TEXT ? "100%" : "40%", textAlign: "right" },
 }));

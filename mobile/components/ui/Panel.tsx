@@ -24,7 +24,7 @@ export function Panel({ title, onClose, footer, children }: Props) {
     <Overlay label={title} onClose={onClose}>
       <View style={[styles.panel, { marginTop: insets.top + SPACE.xl, paddingBottom: insets.bottom }]}>
         <View style={styles.heading}>
-          <AppText variant="title" role="heading">
+          <AppText variant="title" role="heading" maxFontSizeMultiplier={1.3}>
             {title}
           </AppText>
           <IconButton label={t("common.close")} icon="close" onPress={onClose} />

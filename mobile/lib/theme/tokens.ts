@@ -43,3 +43,6 @@ export const SIZE = { touch: 44, control: 46, header: 56, sidebar: 220, wideFrom
 
 /** For the words beside a figure, in a row that wraps: with large text, the figure drops under them. */
 export const GIVES_WAY_TO_FIGURE = { flexGrow: 1, flexShrink: 1, flexBasis: 96 * PixelRatio.getFontScale() } as const;
+
+/** From this size on, words need the room that icons take. */
+export const HAS_LARGE_TEXT = PixelRatio.getFontScale() >= 1.5;
