@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from "@playwright/test";
+import { type CDPSession, expect, type Locator, type Page } from "@playwright/test";
 
 export const PASSWORD = "a long test password";
 
@@ -30,19 +30,31 @@ export async function signIn(page: Page, email: string) {
   await expect(place(page, /^(Inbox|À trier)$/)).toBeVisible({ timeout: 60_000 });
 }
 
+const touchScreens = new WeakMap<Page, Promise<CDPSession>>();
+
+/** Puts a finger at a point, or lifts it. One session serves a page, since closing one keeps the page busy. */
+export async function touch(page: Page, type: "touchStart" | "touchMove" | "touchEnd", at?: { x: number; y: number }) {
+  const session = touchScreens.get(page) ?? page.context().newCDPSession(page);
+  touchScreens.set(page, session);
+  await (await session).send("Input.dispatchTouchEvent", { type, touchPoints: at ? [at] : [] });
+}
+
+export async function boxOf(target: Locator) {
+  await target.scrollIntoViewIfNeeded();
+  const box = await target.boundingBox();
+  if (!box) throw new Error("There is nothing to touch on the screen.");
+  return box;
+}
+
 /** Drags one finger across a row. Playwright has no swipe of its own. */
 export async function swipe(row: Locator, towards: "left" | "right", distance = 200) {
-  await row.scrollIntoViewIfNeeded();
-  const box = await row.boundingBox();
-  if (!box) throw new Error("The row is not on the screen.");
+  const box = await boxOf(row);
   const sign = towards === "right" ? 1 : -1;
-  const point = (step: number) => [
-    { x: box.x + box.width / 2 + sign * distance * (step / 8 - 0.5), y: box.y + box.height / 2 },
-  ];
-  const session = await row.page().context().newCDPSession(row.page());
-  await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: point(0) });
-  for (let step = 1; step <= 8; step++)
-    await session.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: point(step) });
-  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
-  await session.detach();
+  const point = (step: number) => ({
+    x: box.x + box.width / 2 + sign * distance * (step / 8 - 0.5),
+    y: box.y + box.height / 2,
+  });
+  await touch(row.page(), "touchStart", point(0));
+  for (let step = 1; step <= 8; step++) await touch(row.page(), "touchMove", point(step));
+  await touch(row.page(), "touchEnd");
 }

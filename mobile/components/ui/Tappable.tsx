@@ -1,5 +1,6 @@
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { SIZE } from "@/lib/theme/tokens";
+import { PlainPressable } from "./PlainPressable";
 
 export interface TappableProps extends Omit<PressableProps, "style"> {
   /** What a screen reader says. */
@@ -10,7 +11,7 @@ export interface TappableProps extends Omit<PressableProps, "style"> {
 /** Anything that can be pressed: labelled, large enough for a thumb, and dimmed while held. */
 export function Tappable({ label, role = "button", style, disabled, ...props }: TappableProps) {
   return (
-    <Pressable
+    <PlainPressable
       {...props}
       role={role}
       aria-label={label}
