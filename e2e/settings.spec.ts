@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { aTransaction, button, choice, expect, expectAccessible, field, signIn, test, text } from "./support";
+import { aTransaction, button, choice, expect, expectAccessible, field, goTo, signIn, test, text } from "./support";
 
 test("the profile is edited, asks before losing changes, and needs the day on which registration ended", async ({
   page,
@@ -35,6 +35,18 @@ test("the language and the theme are kept across a restart", async ({ page, open
   await expect(page.getByRole("heading", { name: "Réglages" })).toBeVisible();
   await expect(page.locator("html")).toHaveAttribute("lang", "fr-CA");
   await expect(page.locator("html")).toHaveCSS("color-scheme", "dark");
+});
+
+test("the tabs that are already drawn follow a change of language", async ({ page, openBooks }) => {
+  const row = aTransaction({ description: "Paper", date: "2026-12-01", amountCents: 123456, categoryId: "office" });
+  await openBooks({ transactions: [row] });
+  await goTo(page, "Transactions");
+  await expect(button(page, /^Paper, \$1,234\.56, Dec 1, 2026.*Office$/)).toBeVisible();
+  await goTo(page, "More");
+  await button(page, /^Settings/).click();
+  await choice(page, "Français").click();
+  await goTo(page, "Transactions");
+  await expect(button(page, /^Paper, 1\s234,56\s\$, 1er déc\. 2026.*[Bb]ureau$/)).toBeVisible();
 });
 
 test("setting a password takes a code and signs the other devices out", async ({

@@ -29,8 +29,14 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
-jest.mock("@react-native-community/datetimepicker", () => ({
-  __esModule: true,
-  default: (props) => require("react").createElement("DateTimePicker", { testID: "date-picker", ...props }),
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
+jest.mock("@react-native-community/datetimepicker", () => {
+  const { sharedPropsValidation } = jest.requireActual("@react-native-community/datetimepicker/src/utils");
+  return {
+    __esModule: true,
+    default(props) {
+      sharedPropsValidation(props);
+      return require("react").createElement("DateTimePicker", { testID: "date-picker", ...props });
+    },
+    DateTimePickerAndroid: { open: jest.fn(sharedPropsValidation) },
+  };
+});
