@@ -1,5 +1,5 @@
-import { useImperativeHandle, useLayoutEffect, useRef } from "react";
-import { View } from "react-native";
+import { type CSSProperties, useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef } from "react";
+import type { LayoutChangeEvent, View } from "react-native";
 import type { CellProps } from "./OrderedCell";
 
 const USUAL_HEIGHT = 64;
@@ -39,11 +39,11 @@ function measuredWhileShown(cell: Element) {
 }
 
 /** FlashList reuses its views out of order, and a browser's Tab key and screen reader follow the order of the views. */
-export function OrderedCell({ index, ref, onLayout, ...props }: CellProps) {
-  const view = useRef<View>(null);
-  useImperativeHandle(ref, () => measuredWhileShown(view.current as unknown as Element) as unknown as View, []);
+export function OrderedCell({ index, ref, onLayout, style, children }: CellProps) {
+  const view = useRef<HTMLDivElement>(null);
+  useImperativeHandle(ref, () => measuredWhileShown(view.current as Element) as unknown as View, []);
   useLayoutEffect(() => {
-    const cell = view.current as unknown as Element;
+    const cell = view.current as Element;
     const list = cell.parentElement;
     indexOf.set(cell, index);
     if (!list || toArrange.has(list)) return;
@@ -51,11 +51,20 @@ export function OrderedCell({ index, ref, onLayout, ...props }: CellProps) {
     queueMicrotask(() => arrange(list));
   }, [index]);
 
-  // A browser reports a layout late. By then the row may have gone, and FlashList throws on an index that it has lost.
-  const currentOnLayout = useRef(onLayout);
-  useLayoutEffect(() => {
-    currentOnLayout.current = onLayout;
-    return () => (currentOnLayout.current = undefined);
-  }, [onLayout]);
-  return <View {...props} ref={view} onLayout={(event) => currentOnLayout.current?.(event)} />;
+  // `View` reports its size late. By then the row may have gone, and FlashList throws on an index that it has lost.
+  const report = useEffectEvent(({ clientWidth: width, clientHeight: height }: Element) => {
+    if (height > 0) onLayout?.({ nativeEvent: { layout: { x: 0, y: 0, width, height } } } as LayoutChangeEvent);
+  });
+  useEffect(() => {
+    const cell = view.current as Element;
+    const observer = new ResizeObserver(() => report(cell));
+    observer.observe(cell);
+    return () => observer.disconnect();
+  }, []);
+
+  return (
+    <div ref={view} style={{ display: "flex", ...(style as CSSProperties) }}>
+      {children}
+    </div>
+  );
 }

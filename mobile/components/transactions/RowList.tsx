@@ -21,7 +21,7 @@ interface Props<Item> extends Omit<FlashListProps<Item>, "data"> {
   isHeld?: boolean;
 }
 
-function PagedList<Item>({ firstItems, isHeld, ...passed }: Props<Item>) {
+function PagedList<Item>({ firstItems, isHeld, renderItem, ...passed }: Props<Item>) {
   const styles = useStyles();
   const [count, setCount] = useState(PAGE);
   const items = useMemo(() => firstItems(count), [firstItems, count]);
@@ -29,6 +29,8 @@ function PagedList<Item>({ firstItems, isHeld, ...passed }: Props<Item>) {
     <FlashList
       {...passed}
       data={items}
+      // FlashList takes in new items while it renders. If a tap interrupts that render, it asks for them too soon.
+      renderItem={(cell) => (cell.item === undefined ? null : (renderItem?.(cell) ?? null))}
       onEndReached={() => items.length >= count && setCount(count + PAGE)}
       onEndReachedThreshold={2}
       CellRendererComponent={OrderedCell}
