@@ -132,3 +132,17 @@ for (const { width, words, textScale, ...look } of LOOKS) {
     });
   });
 }
+
+test("a row's words start at its left, though a browser centres the text of a button", async ({ page, openBooks }) => {
+  await openBooks({ transactions: [aTransaction({ classification: "unsorted", categoryId: null })] });
+  for (const [address, title] of [
+    ["/", "Paper"],
+    ["/more", "Accounts"],
+  ]) {
+    await page.goto(address);
+    await expect(button(page, worded(`${title},`)).getByText(title, { exact: true })).toHaveCSS(
+      "text-align",
+      /^(left|start)$/,
+    );
+  }
+});

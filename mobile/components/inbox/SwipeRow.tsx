@@ -112,6 +112,7 @@ function Row({ row, labels, chip, buttons, isCurrent, onSort, ...face }: Props) 
             <View style={[styles.buttons, styles[buttons]]}>
               {SIDES.map((side) => (
                 <Button
+                  maxFontSizeMultiplier={1.3}
                   key={side}
                   kind="plain"
                   icon={`${ICONS[side]}-outline`}

@@ -21,7 +21,7 @@ export function ToastBar() {
   return (
     <View style={styles.place}>
       <View role={failure ? "alert" : "status"} style={[styles.bar, failure && styles.failure]}>
-        <AppText tone="onBar" style={styles.text}>
+        <AppText tone="onBar" maxFontSizeMultiplier={1.5} style={styles.text}>
           {text}
         </AppText>
         {action && <HeaderAction label={action.label} onPress={act} />}

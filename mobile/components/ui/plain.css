@@ -2,6 +2,7 @@
 
 :where(.plain-text) {
   box-sizing: border-box;
+  text-align: start;
   white-space: pre-wrap;
   overflow-wrap: break-word;
 }
@@ -18,7 +19,6 @@
   border: 0 solid;
   border-radius: 0;
   background: none;
-  text-align: start;
   touch-action: manipulation;
 }
 
