@@ -31,11 +31,10 @@ export function EntryFields({ editor, id, saved }: Props) {
       left={
         <>
           <DetailFields editor={editor} isNew={!saved} />
-          <AfterFirstFrame>
-            {!saved && <LookAlikeWarning editor={editor} id={id} />}
-            {isSplit ? <SplitParts editor={editor} /> : <SortingFields editor={editor} at={null} aside={splitButton} />}
-            <NoteField editor={editor} />
-          </AfterFirstFrame>
+
+          {!saved && <LookAlikeWarning editor={editor} id={id} />}
+          {isSplit ? <SplitParts editor={editor} /> : <SortingFields editor={editor} at={null} aside={splitButton} />}
+          <NoteField editor={editor} />
         </>
       }
       right={

@@ -4,14 +4,11 @@ import type { CellProps } from "./OrderedCell";
 
 const USUAL_HEIGHT = 64;
 
-const indexOf = new WeakMap<Element, number>();
-const toArrange = new Set<Element>();
+const indexOf = (cell: Element) => Number(cell.getAttribute("data-index"));
 
 /** Moving an element takes the focus from it, so the others move around the one that has it. */
 function arrange(list: Element): void {
-  toArrange.delete(list);
-  const cells = [...list.children].filter((cell) => indexOf.has(cell));
-  cells.sort((a, b) => (indexOf.get(a) ?? 0) - (indexOf.get(b) ?? 0));
+  const cells = [...list.children].sort((a, b) => indexOf(a) - indexOf(b));
   const focused = cells.findIndex((cell) => cell.contains(document.activeElement));
   const fixed = focused >= 0 ? focused : Math.floor(cells.length / 2);
   const outwards = (run: Element[], side: "before" | "after") =>
@@ -19,7 +16,6 @@ function arrange(list: Element): void {
       if (cell !== (side === "after" ? placed.nextSibling : placed.previousSibling)) placed[side](cell);
       return cell;
     });
-  if (cells.length === 0) return;
   outwards(cells.slice(fixed), "after");
   outwards(cells.slice(0, fixed + 1).reverse(), "before");
 }
@@ -42,13 +38,11 @@ function measuredWhileShown(cell: Element) {
 export function OrderedCell({ index, ref, onLayout, style, children }: CellProps) {
   const view = useRef<HTMLDivElement>(null);
   useImperativeHandle(ref, () => measuredWhileShown(view.current as Element) as unknown as View, []);
+  // This runs before FlashList measures, so the page is laid out once.
   useLayoutEffect(() => {
     const cell = view.current as Element;
-    const list = cell.parentElement;
-    indexOf.set(cell, index);
-    if (!list || toArrange.has(list)) return;
-    toArrange.add(list);
-    queueMicrotask(() => arrange(list));
+    const { parentElement: list, previousElementSibling: before, nextElementSibling: after } = cell;
+    if (list && ((before && indexOf(before) > index) || (after && indexOf(after) < index))) arrange(list);
   }, [index]);
 
   // `View` reports its size late. By then the row may have gone, and FlashList throws on an index that it has lost.
@@ -63,7 +57,7 @@ export function OrderedCell({ index, ref, onLayout, style, children }: CellProps
   }, []);
 
   return (
-    <div ref={view} style={{ display: "flex", ...(style as CSSProperties) }}>
+    <div ref={view} data-index={index} style={{ display: "flex", ...(style as CSSProperties) }}>
       {children}
     </div>
   );

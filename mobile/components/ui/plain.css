@@ -9,6 +9,8 @@
 
 :where(.plain-pressable) {
   position: relative;
+  /* Without it, dimming would lay the page out again. */
+  z-index: 0;
   display: flex;
   flex: 0 0 auto;
   flex-direction: column;

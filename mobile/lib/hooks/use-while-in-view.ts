@@ -13,16 +13,20 @@ export interface ViewPresence {
 export const ViewPresenceContext = createContext<ViewPresence | null>(null);
 
 const behind = new Set<() => void>();
-let timer: ReturnType<typeof setTimeout> | undefined;
+let changedAt = 0;
 
-function whenQuiet(catchUp: () => void): void {
-  behind.add(catchUp);
-  clearTimeout(timer);
-  timer = setTimeout(() => {
-    // A transition gives way to a tap.
-    startTransition(() => behind.forEach((redraw) => redraw()));
-    behind.clear();
-  }, QUIET_MS);
+function catchUpIfQuiet(): void {
+  const wait = changedAt + QUIET_MS - performance.now();
+  if (wait > 0) return void setTimeout(catchUpIfQuiet, wait);
+  // A transition gives way to a tap.
+  startTransition(() => behind.forEach((redraw) => redraw()));
+  behind.clear();
+}
+
+function whenQuiet(redraw: () => void): void {
+  changedAt = performance.now();
+  if (behind.size === 0) setTimeout(catchUpIfQuiet, QUIET_MS);
+  behind.add(redraw);
 }
 
 /**
