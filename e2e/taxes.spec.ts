@@ -4,6 +4,7 @@ import {
   button,
   expect,
   expectAccessible,
+  field,
   goTo,
   headline,
   test,
@@ -183,4 +184,15 @@ test("an unfinished period says so beside Mark Filed, and one that moves after p
 
   await server.upload(token, [{ type: "transaction", record: sale() }]);
   await expect(button(page, /^I have filed the new figures and paid the difference/)).toBeVisible();
+});
+
+test("the profile says what a later registration date would do to a filed return", async ({ page, openBooks }) => {
+  await openBooks({ transactions: [sale({ date: "2026-10-05" }), paper({ date: "2026-12-01" })] });
+  await goTo(page, "Taxes");
+  await button(page, "Mark Filed, Oct – Dec 2026").click();
+  await goTo(page, "More");
+  await button(page, /^Settings/).click();
+  await button(page, /^Business profile/).click();
+  await field(page, /^Registered (from|since|on)$|^Registration/).fill("2026-11-01");
+  await expect(text(page, "would be off: $130.00 less GST/HST owed")).toBeVisible();
 });
