@@ -6,10 +6,10 @@ import { FiledPeriodNotice } from "@/components/taxes/FiledPeriodNotice";
 import { Notice } from "@/components/ui/Notice";
 import { useToday } from "@/lib/hooks/use-today";
 import { useBooks } from "@/lib/store/books";
-import type { ProfileForm } from "./profile-fields";
+import type { ProfileEditor } from "./profile-fields";
 
 /** What saving the profile as it is typed would do to past years and to filed returns. */
-export function ProfileEffects({ form: { control } }: { form: ProfileForm }) {
+export function ProfileEffects({ form: { control } }: { form: ProfileEditor }) {
   const { t } = useTranslation();
   const books = useBooks();
   const today = useToday();

@@ -11,12 +11,12 @@ import { useToday } from "@/lib/hooks/use-today";
 import { problemText } from "@/lib/i18n";
 import { useFormat } from "@/lib/i18n/format";
 
-export type ProfileForm = UseFormReturn<ProfileAnswers, unknown, Profile>;
+export type ProfileEditor = UseFormReturn<ProfileAnswers, unknown, Profile>;
 
-type Props = { form: ProfileForm };
+type Props = { form: ProfileEditor };
 
 /** When `values` change, as they do after an edit on another device, the fields that were not touched follow them. */
-export function useProfileForm(values: ProfileAnswers): ProfileForm {
+export function useProfileForm(values: ProfileAnswers): ProfileEditor {
   return useForm({
     defaultValues: values,
     values,

@@ -31,7 +31,6 @@ export function EntryFields({ editor, id, saved }: Props) {
       left={
         <>
           <DetailFields editor={editor} isNew={!saved} />
-
           {!saved && <LookAlikeWarning editor={editor} id={id} />}
           {isSplit ? <SplitParts editor={editor} /> : <SortingFields editor={editor} at={null} aside={splitButton} />}
           <NoteField editor={editor} />
