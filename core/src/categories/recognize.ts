@@ -24,10 +24,12 @@ export function spellingsIn(tables: readonly NameTable[]): Phrase<Spelling>[] {
     .flatMap(([verdict, list]) =>
       entriesOf(list).flatMap((entry) => {
         const written = entry.split("|");
-        const listed = { name: (written[0] ?? "").replace("~", ""), verdict, spellings: written.map(lettersOf) };
-        return written.map((spelling) => ({
-          letters: lettersOf(spelling),
-          meaning: { listed, standsAlone: spelling[0] === "~", lastWordLetters: wordsOf(spelling).at(-1)?.length ?? 0 },
+        const words = written.map(wordsOf);
+        const spellings = words.map((each) => each.join(""));
+        const listed = { name: (written[0] ?? "").replace("~", ""), verdict, spellings };
+        return spellings.map((letters, at) => ({
+          letters,
+          meaning: { listed, standsAlone: written[at]?.[0] === "~", lastWordLetters: words[at]?.at(-1)?.length ?? 0 },
         }));
       }),
     );
