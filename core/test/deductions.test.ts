@@ -1,4 +1,4 @@
-import { autoCreate, autoEdit, edit } from "@tracker/core/books/change";
+import { autoCreate, autoEdit, edit, remove } from "@tracker/core/books/change";
 import { previewBooks } from "@tracker/core/books/preview";
 import { lineFigures } from "@tracker/core/deductions/line";
 import { missingRecords } from "@tracker/core/deductions/missing-records";
@@ -130,6 +130,22 @@ describe("the worksheets", () => {
       claimCents: 30000,
       carriedOutCents: 70000,
     });
+  });
+
+  const sale = (date) => spent("fees", 10000, { direction: "income", date });
+
+  test.each([
+    ["an earlier year's cost", edit("transaction", { ...transactions[0], amountCents: 2000000 }), 170000],
+    ["an earlier year's share", edit("useRecord", home(2024, { id: "first", businessQty: 5 })), 20000],
+    ["an earlier year's sale", edit("transaction", sale("2024-03-01")), 60000],
+    ["a sale on the year's last day", edit("transaction", sale("2026-12-31")), 60000],
+    ["a deleted cost", remove("transaction", transactions[0].id), 0],
+  ])("what a year carries out follows %s, and returns when that is undone", (_name, change, carriedOutCents) => {
+    const books = booksWith({ transactions, useRecords: [home(2024, { id: "first" }), home(2026)] });
+    const carriedOut = [books, previewBooks(books, [change]), books].map(
+      (each) => homeWorksheet(each, 2026).carriedOutCents,
+    );
+    expect(carriedOut).toEqual([70000, carriedOutCents, 70000]);
   });
 
   test("a typed zero replaces what was carried", () => {

@@ -114,10 +114,14 @@ function slicesIn(books: Books, range: DayRange): Slice[] {
   });
 }
 
+const talliesByRange = cachedBy((_books: Books) => new Map<string, readonly Tally[]>());
+
 /** Uncategorized lines included. Read them, never change them: they are shared through the cache. */
-export function talliesIn(books: Books, range: DayRange): Readonly<Tally>[] {
-  const shares = recordShares(books);
-  return slicesIn(books, range).flatMap((slice) => slice.tallies(shares));
+export function talliesIn(books: Books, range: DayRange): readonly Readonly<Tally>[] {
+  const [known, key] = [talliesByRange(books), range.start + range.end];
+  const tallies = known.get(key) ?? slicesIn(books, range).flatMap((slice) => slice.tallies(recordShares(books)));
+  known.set(key, tallies);
+  return tallies;
 }
 
 /** The transactions that hold a capital purchase or sale, newest first. */

@@ -1,7 +1,8 @@
 // Home costs cannot create a loss, and what is left waits for a later year: Income Tax Act 18(12), T2125 Part 7.
+import { NO_SIDE_RECORDS } from "../books/assemble";
 import type { Books } from "../books/books";
 import { cachedBy } from "../books/cached";
-import type { Day } from "../calendar/day";
+import { type Day, monthOf } from "../calendar/day";
 import { taxYearOf, taxYearRange } from "../calendar/fiscal-year";
 import type { Business } from "../records/business";
 import { sumOf, totalOf } from "./amounts";
@@ -113,12 +114,26 @@ function figureYearEnd(books: Books, taxYear: number): YearEnd {
   return { taxYear, vehicle, home, beforeHomeCents, netIncomeCents: beforeHomeCents - home.claimCents };
 }
 
-const yearEndsOf = cachedBy((_books: Books) => new Map<number, YearEnd>());
+const SIDE_LISTS = Object.keys(NO_SIDE_RECORDS) as (keyof Books)[];
 
+/** All that a year can be figured from: earlier years carry amounts into it, and later ones never do. */
+function sourcesOf(books: Books, taxYear: number): unknown[] {
+  const lastMonth = monthOf(taxYearRange(taxYear, books.business.fiscalYearStart).end);
+  const sources: unknown[] = SIDE_LISTS.map((list) => books[list]);
+  books.transactionsByMonth.forEach((rows, month) => month <= lastMonth && sources.push(rows));
+  return sources;
+}
+
+const lastFigured = cachedBy((_business: Business) => new Map<number, { sources: unknown[]; yearEnd: YearEnd }>());
+
+/** An edit to a transaction leaves the years before it as they were figured. */
 export function yearEndOf(books: Books, taxYear: number): YearEnd {
-  const known = yearEndsOf(books);
-  const yearEnd = known.get(taxYear) ?? figureYearEnd(books, taxYear);
-  known.set(taxYear, yearEnd);
+  const sources = sourcesOf(books, taxYear);
+  const last = lastFigured(books.business).get(taxYear);
+  if (last?.sources.length === sources.length && last.sources.every((source, at) => source === sources[at]))
+    return last.yearEnd;
+  const yearEnd = figureYearEnd(books, taxYear);
+  lastFigured(books.business).set(taxYear, { sources, yearEnd });
   return yearEnd;
 }
 
