@@ -18,7 +18,7 @@ const TONES = [
 
 export type Tone = (typeof TONES)[number];
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: keyof typeof TYPE;
   tone?: Tone;
   /** A figure: tabular digits, aligned right, never squeezed by its neighbour. */

@@ -6,7 +6,7 @@ import { SIZE } from "@/lib/theme/tokens";
 import { DialogHost } from "./DialogHost";
 import { useDialogs } from "./dialogs";
 
-export interface OverlayProps {
+interface OverlayProps {
   label: string;
   /** Called for a tap outside, Escape and Android's Back. */
   onClose: () => void;

@@ -1,7 +1,7 @@
 import { create } from "zustand";
 import { i18n } from "@/lib/i18n";
 
-export interface Question<Answer> {
+interface Question<Answer> {
   title: string;
   message?: string;
   /** Cancel is added after these. */

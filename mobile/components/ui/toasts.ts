@@ -3,7 +3,7 @@ import { create } from "zustand";
 
 const SHOWN_FOR_MS = 8_000;
 
-export interface Toast {
+interface Toast {
   text: string;
   action?: { label: string; onPress: () => void };
   /** A failure stays until it is closed or replaced. */

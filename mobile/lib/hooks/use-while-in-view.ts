@@ -4,7 +4,7 @@ import type { StoreApi } from "zustand";
 /** A run of swipes has paused for this long before the screens that are out of view catch up. */
 const QUIET_MS = 1_500;
 
-export interface ViewPresence {
+interface ViewPresence {
   isFocused(): boolean;
   addListener(event: "focus", listener: () => void): () => void;
 }

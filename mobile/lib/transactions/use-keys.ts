@@ -1,5 +1,5 @@
 /** What each key does, by its `KeyboardEvent.key`. */
-export type KeyActions = Readonly<Record<string, (isHeld: boolean) => void>>;
+type KeyActions = Readonly<Record<string, (isHeld: boolean) => void>>;
 
 /** Only the web app hears a keyboard outside a text field. */
 export function useKeys(_actions: KeyActions | null): void {}
