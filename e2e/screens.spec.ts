@@ -53,9 +53,6 @@ const LOOKS = [
   { width: 1280, colorScheme: "light", locale: "en-CA", words: en, textScale: 1 },
 ] as const;
 
-/** axe is slow, and the other screens hold the same controls at any width. */
-const DIFFER_WHEN_WIDE = ["/", "/transactions", "/reports", "/transaction/new"];
-
 const longest = aTransaction({
   id: "longest",
   date: TODAY,
@@ -66,6 +63,18 @@ const longest = aTransaction({
 });
 
 const trip = aTrip({ useRecordId: "vehicle-2026", destination: "Saint-Jean-sur-Richelieu", km: 1234.5 });
+
+/** Runs in the page. Worksheets, totals and the end of a long list are drawn after the first frame. */
+function untilSettled() {
+  return new Promise((resolve) => {
+    const wait = () => setTimeout(resolve, 400);
+    let timer = wait();
+    new MutationObserver(() => {
+      clearTimeout(timer);
+      timer = wait();
+    }).observe(document.body, { subtree: true, childList: true, characterData: true });
+  });
+}
 
 /** Runs in the page: words that stick out of the window, are broken in the middle, or were never translated. */
 function faultsInView() {
@@ -98,12 +107,13 @@ for (const { width, words, textScale, ...look } of LOOKS) {
       let pictures = 0;
       async function inspect(address) {
         await expect(page.getByRole("progressbar")).toHaveCount(0);
+        await page.evaluate(untilSettled);
         if (process.env.SCREENSHOTS)
           await page.screenshot({
             path: `${process.env.SCREENSHOTS}/${width}-${String(pictures++).padStart(2, "0")}.png`,
           });
         expect.soft(await page.evaluate(faultsInView), address).toEqual([]);
-        if (isPhone || DIFFER_WHEN_WIDE.includes(address)) await expectAccessible(page);
+        await expectAccessible(page);
       }
 
       if (textScale > 1) await enlargeText(page, textScale);
