@@ -29,13 +29,10 @@ export const currentBooks = (): Books => useShown.getState().books;
 /** Takes a selector too, and has `getState` and `subscribe`. */
 export const useBooksStatus = booksStatusStore;
 
-/** The screen answers the tap before the request is made. */
-const SEND_AFTER_MS = 150;
-
 function saveAndSync<Result>(save: (engine: BooksEngine) => Promise<Result>): Promise<Result> {
   return withBooks(async ({ engine, schedule }) => {
     const result = await save(engine);
-    if (engine.state().waiting > 0) setTimeout(() => void schedule.syncNow(), SEND_AFTER_MS);
+    if (engine.state().waiting > 0) schedule.syncSoon();
     return result;
   });
 }

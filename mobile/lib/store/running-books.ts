@@ -54,7 +54,7 @@ export class RunningBooks {
   /** Resolves once the steps under way are on disk. */
   stop(): Promise<void> {
     this.stopped.abort();
-    this.schedule.pause();
+    this.schedule.stop();
     for (const stopWatching of this.watches.splice(0)) stopWatching();
     return this.engine.close();
   }

@@ -2,6 +2,8 @@ import { ApiError } from "../api/api-error";
 import type { BooksEngine } from "./engine";
 
 const POLL_MS = 3_000;
+/** The screen answers the tap before the request is made. */
+const SEND_AFTER_MS = 150;
 /** A server that cannot be reached is not burdened by being tried, and its return should be noticed soon. */
 const LONGEST_WAIT_UNREACHABLE_MS = 5_000;
 const LONGEST_WAIT_MS = 60_000;
@@ -11,6 +13,7 @@ export class SyncSchedule {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failures = 0;
   private isPolling = false;
+  private isStopped = false;
 
   constructor(
     private readonly engine: Pick<BooksEngine, "sync" | "fold">,
@@ -28,8 +31,20 @@ export class SyncSchedule {
     clearTimeout(this.timer);
   }
 
+  /** For good: a save that is still landing starts no sync. */
+  stop(): void {
+    this.isStopped = true;
+    this.pause();
+  }
+
+  /** After a save, paused or not. */
+  syncSoon(): void {
+    setTimeout(() => void this.syncNow(), SEND_AFTER_MS);
+  }
+
   /** Never rejects. */
   async syncNow(): Promise<void> {
+    if (this.isStopped) return;
     const fault = await this.engine.sync().catch((thrown: unknown) => thrown);
     this.failures = fault ? this.failures + 1 : 0;
     this.onOutcome(fault);

@@ -30,3 +30,16 @@ test("backs off from a failing server, and returns to its pace", async () => {
 test("tries an unreachable server at least every five seconds", async () => {
   expect(await secondsOfSyncs(Array(9).fill(unreachable()), 20)).toEqual([0, 3, 8, 13, 18]);
 });
+
+test.each([
+  ["pause", 2],
+  ["stop", 0],
+])("of saves just before and after a %s, %i are sent", async (ending, sent) => {
+  const sync = jest.fn(async () => undefined);
+  const schedule = new SyncSchedule({ sync, fold: async () => undefined }, () => undefined);
+  schedule.syncSoon();
+  schedule[ending]();
+  schedule.syncSoon();
+  await jest.advanceTimersByTimeAsync(600_000);
+  expect(sync).toHaveBeenCalledTimes(sent);
+});
