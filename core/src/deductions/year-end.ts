@@ -1,10 +1,11 @@
 // Home costs cannot create a loss, and what is left waits for a later year: Income Tax Act 18(12), T2125 Part 7.
 import { NO_SIDE_RECORDS } from "../books/assemble";
-import type { Books } from "../books/books";
+import { type Books, monthsTouching } from "../books/books";
 import { cachedBy } from "../books/cached";
-import { type Day, monthOf } from "../calendar/day";
+import type { Day } from "../calendar/day";
 import { taxYearOf, taxYearRange } from "../calendar/fiscal-year";
 import type { Business } from "../records/business";
+import { EARLIEST_DAY } from "../records/fields";
 import { sumOf, totalOf } from "./amounts";
 import { type CategoryTotal, totalsByCategory } from "./category-totals";
 import { type MissingRecord, missingRecordsAmong } from "./missing-records";
@@ -118,10 +119,8 @@ const SIDE_LISTS = Object.keys(NO_SIDE_RECORDS) as (keyof Books)[];
 
 /** All that a year can be figured from: earlier years carry amounts into it, and later ones never do. */
 function sourcesOf(books: Books, taxYear: number): unknown[] {
-  const lastMonth = monthOf(taxYearRange(taxYear, books.business.fiscalYearStart).end);
-  const sources: unknown[] = SIDE_LISTS.map((list) => books[list]);
-  books.transactionsByMonth.forEach((rows, month) => month <= lastMonth && sources.push(rows));
-  return sources;
+  const { end } = taxYearRange(taxYear, books.business.fiscalYearStart);
+  return [...SIDE_LISTS.map((list) => books[list]), ...monthsTouching(books, { start: EARLIEST_DAY, end })];
 }
 
 const lastFigured = cachedBy((_business: Business) => new Map<number, { sources: unknown[]; yearEnd: YearEnd }>());
