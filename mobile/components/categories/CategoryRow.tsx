@@ -11,7 +11,7 @@ import { CATEGORY_ICONS } from "@/lib/categories/icons";
 import type { CategoryEntry } from "@/lib/categories/sections";
 import { useCategoryNames, useFormLine } from "@/lib/categories/use-category-names";
 import { themedStyles } from "@/lib/theme/styles";
-import { SPACE } from "@/lib/theme/tokens";
+import { CROWDED_TEXT_SCALE, SPACE } from "@/lib/theme/tokens";
 
 export interface CategoryActions {
   onPress: (category: Category) => void;
@@ -49,7 +49,7 @@ export const CategoryRow = memo(function CategoryRow(props: Props) {
     : t(`categories.guide.${category.builtInId}.hint`);
   const detail = [isRefund && t("categories.refund"), reason ?? hint].filter(Boolean).join(" · ");
   const lineNumber = line !== "" && (
-    <AppText variant="small" tone="secondary" figure maxFontSizeMultiplier={1.3}>
+    <AppText variant="small" tone="secondary" figure maxFontSizeMultiplier={CROWDED_TEXT_SCALE}>
       {line}
     </AppText>
   );

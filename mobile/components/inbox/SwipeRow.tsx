@@ -12,7 +12,7 @@ import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { hapticTick } from "@/lib/device/haptics";
 import { themedStyles } from "@/lib/theme/styles";
-import { SPACE } from "@/lib/theme/tokens";
+import { CROWDED_TEXT_SCALE, SPACE } from "@/lib/theme/tokens";
 import { type Chip, waitingWords } from "@/lib/transactions/wording";
 
 export type Side = "business" | "personal";
@@ -112,7 +112,7 @@ function Row({ row, labels, chip, buttons, isCurrent, onSort, ...face }: Props) 
             <View style={[styles.buttons, styles[buttons]]}>
               {SIDES.map((side) => (
                 <Button
-                  maxFontSizeMultiplier={1.3}
+                  maxFontSizeMultiplier={CROWDED_TEXT_SCALE}
                   key={side}
                   kind="plain"
                   icon={`${ICONS[side]}-outline`}

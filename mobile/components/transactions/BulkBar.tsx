@@ -9,7 +9,7 @@ import { Button } from "@/components/ui/Button";
 import { confirm } from "@/components/ui/dialogs";
 import { showToast } from "@/components/ui/toasts";
 import { currentBooks } from "@/lib/store/books";
-import { SPACE } from "@/lib/theme/tokens";
+import { CROWDED_TEXT_SCALE, SPACE } from "@/lib/theme/tokens";
 import type { Selection } from "@/lib/transactions/use-selection";
 import { counted } from "@/lib/transactions/wording";
 import { BulkAccountPanel, BulkCategorySheet, BulkMenu, type BulkPanel, BusinessUsePanel } from "./bulk-panels";
@@ -70,7 +70,7 @@ export function BulkBar({ runs, isComplete, ids, selection, saveStep }: Props) {
       label={label}
       onPress={onPress}
       disabled={!rows.length || !isComplete}
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={CROWDED_TEXT_SCALE}
       style={styles.action}
     />
   );

@@ -21,7 +21,17 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, kind = "primary", icon, spokenLabel, disabled, busy, style, ...text }: Props) {
+export function Button({
+  label,
+  onPress,
+  kind = "primary",
+  icon,
+  spokenLabel,
+  disabled,
+  busy,
+  style,
+  maxFontSizeMultiplier,
+}: Props) {
   const styles = useStyles();
   const palette = usePalette();
   const tone = TONE_OF_KIND[kind];
@@ -38,7 +48,12 @@ export function Button({ label, onPress, kind = "primary", icon, spokenLabel, di
       ) : (
         icon && <Icon name={icon} tone={tone} size={18} />
       )}
-      <AppText {...text} variant={kind === "link" ? "action" : "strong"} tone={tone} style={styles.label}>
+      <AppText
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        variant={kind === "link" ? "action" : "strong"}
+        tone={tone}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Tappable>

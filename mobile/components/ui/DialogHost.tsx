@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, ScrollView, View } from "react-native";
 import { themedStyles } from "@/lib/theme/styles";
-import { SPACE } from "@/lib/theme/tokens";
+import { CROWDED_TEXT_SCALE, SPACE } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { useDialogs } from "./dialogs";
@@ -29,7 +29,7 @@ export function DialogHost({ id }: { id: string }) {
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
         <View style={styles.dialog}>
-          <AppText variant="title" role="heading" maxFontSizeMultiplier={1.3}>
+          <AppText variant="title" role="heading" maxFontSizeMultiplier={CROWDED_TEXT_SCALE}>
             {question.title}
           </AppText>
           {question.message ? <AppText tone="secondary">{question.message}</AppText> : null}

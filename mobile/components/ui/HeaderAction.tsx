@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { SPACE } from "@/lib/theme/tokens";
+import { CROWDED_TEXT_SCALE, SPACE } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
 import type { IconName } from "./Icon";
 import { IconButton } from "./IconButton";
@@ -17,7 +17,7 @@ export function HeaderAction({ label, icon, onPress, disabled }: Props) {
   if (icon) return <IconButton label={label} icon={icon} tone="gold" onPress={onPress} disabled={disabled} />;
   return (
     <Tappable label={label} onPress={() => onPress()} disabled={disabled} style={styles.words}>
-      <AppText variant="action" tone="gold" maxFontSizeMultiplier={1.3}>
+      <AppText variant="action" tone="gold" maxFontSizeMultiplier={CROWDED_TEXT_SCALE}>
         {label}
       </AppText>
     </Tappable>

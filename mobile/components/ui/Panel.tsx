@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "@/lib/theme/styles";
-import { SPACE } from "@/lib/theme/tokens";
+import { CROWDED_TEXT_SCALE, SPACE } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
@@ -24,7 +24,7 @@ export function Panel({ title, onClose, footer, children }: Props) {
     <Overlay label={title} onClose={onClose}>
       <View style={[styles.panel, { marginTop: insets.top + SPACE.xl, paddingBottom: insets.bottom }]}>
         <View style={styles.heading}>
-          <AppText variant="title" role="heading" maxFontSizeMultiplier={1.3}>
+          <AppText variant="title" role="heading" maxFontSizeMultiplier={CROWDED_TEXT_SCALE}>
             {title}
           </AppText>
           <IconButton label={t("common.close")} icon="close" onPress={onClose} />

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "@/lib/theme/styles";
-import { SIZE, SPACE } from "@/lib/theme/tokens";
+import { CROWDED_TEXT_SCALE, SIZE, SPACE } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
 import { HeaderAction } from "./HeaderAction";
 
@@ -25,7 +25,7 @@ export function ScreenHeader({ title, onBack, actions }: Props) {
         tone="onBar"
         role="heading"
         aria-level={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={CROWDED_TEXT_SCALE}
         style={[styles.title, !onBack && styles.first]}
       >
         {title}

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import { themedStyles } from "@/lib/theme/styles";
-import { SIZE, SPACE } from "@/lib/theme/tokens";
+import { CROWDED_TEXT_SCALE, SIZE, SPACE } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
 import type { Choice } from "./ChoiceRow";
 import { ChosenValue, Field, FieldBox, type FieldProps } from "./Field";
@@ -88,7 +88,7 @@ export function HeaderSelect<Value>(select: SelectProps<Value>) {
   const styles = useStyles();
   const face = (text: string | undefined, focused: boolean) => (
     <View aria-hidden style={styles.headerFace}>
-      <AppText variant="action" tone={focused ? "onBar" : "gold"} maxFontSizeMultiplier={1.3}>
+      <AppText variant="action" tone={focused ? "onBar" : "gold"} maxFontSizeMultiplier={CROWDED_TEXT_SCALE}>
         {text}
       </AppText>
       <Icon name="chevron-down" tone="gold" size={18} />

@@ -46,3 +46,6 @@ export const GIVES_WAY_TO_FIGURE = { flexGrow: 1, flexShrink: 1, flexBasis: 96 *
 
 /** From this size on, words need the room that icons take. */
 export const HAS_LARGE_TEXT = PixelRatio.getFontScale() >= 1.5;
+
+/** How far large text grows in a heading or a crowded bar, which has no room to wrap. */
+export const CROWDED_TEXT_SCALE = 1.3;
