@@ -10,6 +10,7 @@ import {
   storedRecords,
   test,
   text,
+  touch,
 } from "./support";
 import { aBankRow, aFiledPeriod, expectSaved, pickCategory, rowOf, sheetOf, sortAsBusiness } from "./support/lists";
 
@@ -38,15 +39,13 @@ test("a row follows the finger, and a short drag sorts nothing", async ({ page, 
   await openBooks({ transactions: [staples()] });
   const row = rowOf(page, "Staples");
   const { x, y } = await row.boundingBox();
-  const session = await page.context().newCDPSession(page);
-  const touch = (type, ...by) =>
-    session.send("Input.dispatchTouchEvent", { type, touchPoints: by.map((dx) => ({ x: x + 60 + dx, y: y + 20 })) });
-  await touch("touchStart", 0);
-  for (const dx of [20, 40, 80, 160]) await touch("touchMove", dx);
+  const at = (dx) => ({ x: x + 60 + dx, y: y + 20 });
+  await touch(page, "touchStart", at(0));
+  for (const dx of [20, 40, 80, 160]) await touch(page, "touchMove", at(dx));
   await expect.poll(async () => (await row.boundingBox()).x - x).toBeGreaterThan(110);
-  await touch("touchMove", 50);
+  await touch(page, "touchMove", at(50));
   await expect.poll(async () => (await row.boundingBox()).x - x).toBeLessThan(60);
-  await touch("touchEnd");
+  await touch(page, "touchEnd");
   await expect.poll(async () => (await row.boundingBox()).x).toBe(x);
   await expect(page.getByRole("dialog")).toHaveCount(0);
   await expect(text(page, "1 to sort")).toBeVisible();

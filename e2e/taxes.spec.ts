@@ -193,6 +193,6 @@ test("the profile says what a later registration date would do to a filed return
   await goTo(page, "More");
   await button(page, /^Settings/).click();
   await button(page, /^Business profile/).click();
-  await field(page, /^Registered (from|since|on)$|^Registration/).fill("2026-11-01");
+  await field(page, "Registration start date").fill("2026-11-01");
   await expect(text(page, "would be off: $130.00 less GST/HST owed")).toBeVisible();
 });

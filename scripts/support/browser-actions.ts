@@ -1,4 +1,5 @@
-import { type CDPSession, expect, type Locator, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
+import { cachedBy } from "@tracker/core/books/cached";
 
 export const PASSWORD = "a long test password";
 
@@ -30,13 +31,12 @@ export async function signIn(page: Page, email: string) {
   await expect(place(page, /^(Inbox|À trier)$/)).toBeVisible({ timeout: 60_000 });
 }
 
-const touchScreens = new WeakMap<Page, Promise<CDPSession>>();
+const touchScreenOf = cachedBy((page: Page) => page.context().newCDPSession(page));
 
 /** Puts a finger at a point, or lifts it. One session serves a page, since closing one keeps the page busy. */
 export async function touch(page: Page, type: "touchStart" | "touchMove" | "touchEnd", at?: { x: number; y: number }) {
-  const session = touchScreens.get(page) ?? page.context().newCDPSession(page);
-  touchScreens.set(page, session);
-  await (await session).send("Input.dispatchTouchEvent", { type, touchPoints: at ? [at] : [] });
+  const session = await touchScreenOf(page);
+  await session.send("Input.dispatchTouchEvent", { type, touchPoints: at ? [at] : [] });
 }
 
 export async function boxOf(target: Locator) {
